@@ -1,0 +1,15 @@
+// Letters that Unicode normalization does not decompose into a base letter and an accent.
+const BASE_LETTERS = { ß: "ss", æ: "ae", œ: "oe", ø: "o", đ: "d", ł: "l", ı: "i", ς: "σ" };
+
+/** Returns `text` without letter case, accents or repeated white space, for matching. */
+export const foldText = text =>
+    text
+        .normalize("NFKD")
+        .toLowerCase()
+        .replace(/[\u0300-\u036f]/g, "")
+        .replace(/[ßæœøđłıς]/g, letter => BASE_LETTERS[letter])
+        .replace(/\s+/g, " ")
+        .trim();
+
+/** Returns one folded string in which a folded query matches within a single value only. */
+export const buildSearchText = (...values) => values.filter(Boolean).map(foldText).join("\n");
