@@ -1,0 +1,34 @@
+import { useCallback, useEffect, useState } from "react";
+import { FIX_TIMEOUT_MS } from "../../../rules/limits.js";
+import { useDevice } from "../../Device/DeviceContext.js";
+import { SEARCHING_STATE, watchFix } from "./watchFix.js";
+
+const IDLE_STATE = { ...SEARCHING_STATE, status: "idle" };
+
+/** Returns the state of `watchFix` and `retry()`. Each new position re-renders the caller. */
+export const useLocationFix = ({ enabled = true, timeoutMs = FIX_TIMEOUT_MS } = {}) => {
+    const { location, clock } = useDevice();
+    const [state, setState] = useState(SEARCHING_STATE);
+    const [retryCount, setRetryCount] = useState(0);
+
+    useEffect(() => {
+        if (!enabled) {
+            return undefined;
+        }
+        const stopWatch = watchFix({ location, clock, timeoutMs, onChange: setState });
+        return () => {
+            stopWatch();
+            setState(SEARCHING_STATE);
+        };
+    }, [enabled, location, clock, timeoutMs, retryCount]);
+
+    const retry = useCallback(() => setRetryCount(count => count + 1), []);
+    return { ...(enabled ? state : IDLE_STATE), retry };
+};
+
+export const toVisitFixFields = fix => ({
+    lat: fix?.lat ?? null,
+    lng: fix?.lng ?? null,
+    accuracy: fix?.accuracy ?? null,
+    mocked: Boolean(fix?.mocked),
+});
