@@ -1,0 +1,16 @@
+import Notice from "../content/Notice.jsx";
+import { createRetryAction } from "./createRetryAction.js";
+import { describeError } from "./describeError.js";
+
+/** Shown above saved data when the latest request of `query` failed. */
+const RefreshErrorNotice = ({ query }) =>
+    query.error ? (
+        <Notice
+            tone="warning"
+            title="This may be out of date"
+            message={describeError(query.error)}
+            action={createRetryAction(query.refetch)}
+        />
+    ) : null;
+
+export default RefreshErrorNotice;

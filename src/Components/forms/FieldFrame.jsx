@@ -1,0 +1,31 @@
+import { StyleSheet, View } from "react-native";
+import { spacing } from "../../Config/theme.js";
+import AppText from "../content/AppText.jsx";
+import FieldError from "./FieldError.jsx";
+
+/** Puts `label` above a control, or beside it with `inline`, and `error` or `hint` below. */
+const FieldFrame = ({ label, hideLabel, inline, error, hint, style, children }) => (
+    <View style={[styles.stacked, style]}>
+        <View style={inline ? styles.inline : styles.stacked}>
+            {label && !hideLabel ? (
+                <AppText variant="label" flex={inline}>
+                    {label}
+                </AppText>
+            ) : null}
+            {children}
+        </View>
+        <FieldError message={error} />
+        {hint && !error ? (
+            <AppText variant="caption" color="textSecondary">
+                {hint}
+            </AppText>
+        ) : null}
+    </View>
+);
+
+export default FieldFrame;
+
+const styles = StyleSheet.create({
+    stacked: { gap: spacing.xs },
+    inline: { flexDirection: "row", alignItems: "center", gap: spacing.ms },
+});

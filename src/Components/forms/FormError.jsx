@@ -1,0 +1,11 @@
+import { useFormState } from "react-hook-form";
+import Notice from "../content/Notice.jsx";
+
+/** Shows the submit error that belongs to no single field. Place it next to the submit button. */
+const FormError = ({ form }) => {
+    const { errors } = useFormState({ control: form.control });
+    const message = errors.root?.submit?.message;
+    return message ? <Notice tone="error" message={message} /> : null;
+};
+
+export default FormError;

@@ -1,0 +1,77 @@
+export { default as ActionTile } from "./content/ActionTile.jsx";
+export { default as AppText } from "./content/AppText.jsx";
+export { default as Avatar } from "./content/Avatar.jsx";
+export { default as CaptionedValue } from "./content/CaptionedValue.jsx";
+export { default as FigureCard } from "./content/FigureCard.jsx";
+export { default as FlagNotices } from "./content/FlagNotices.jsx";
+export { default as FlagPills } from "./content/FlagPills.jsx";
+export { default as Gradient } from "./content/Gradient.jsx";
+export { default as Icon } from "./content/Icon.jsx";
+export { default as IconBadge } from "./content/IconBadge.jsx";
+export { default as IconText } from "./content/IconText.jsx";
+export { default as ListCard } from "./content/ListCard.jsx";
+export { default as Logo } from "./content/Logo.jsx";
+export { default as Notice } from "./content/Notice.jsx";
+export { default as PhoneLink } from "./content/PhoneLink.jsx";
+export { default as Pill } from "./content/Pill.jsx";
+export { default as ProgressBar } from "./content/ProgressBar.jsx";
+export { default as ValueRow } from "./content/ValueRow.jsx";
+export { useCallPhone } from "./content/useCallPhone.js";
+
+export { default as Button } from "./controls/Button.jsx";
+export { default as ButtonRow } from "./controls/ButtonRow.jsx";
+export { default as Checkbox } from "./controls/Checkbox.jsx";
+export { default as Chip } from "./controls/Chip.jsx";
+export { default as ChipGroup } from "./controls/ChipGroup.jsx";
+export { default as IconButton } from "./controls/IconButton.jsx";
+export { default as Segmented } from "./controls/Segmented.jsx";
+export { default as Touchable } from "./controls/Touchable.jsx";
+export { default as YesNo } from "./controls/YesNo.jsx";
+export { useAsyncAction } from "./controls/useAsyncAction.js";
+
+export { default as EmptyState } from "./feedback/EmptyState.jsx";
+export { default as ErrorState } from "./feedback/ErrorState.jsx";
+export { default as LoadingState } from "./feedback/LoadingState.jsx";
+export { default as OfflineState } from "./feedback/OfflineState.jsx";
+export { default as QueryState } from "./feedback/QueryState.jsx";
+export { default as RefreshErrorNotice } from "./feedback/RefreshErrorNotice.jsx";
+export { confirmAction } from "./feedback/confirmStore.js";
+export { describeError } from "./feedback/describeError.js";
+export { showToast } from "./feedback/toastStore.js";
+
+export { default as BoundField } from "./forms/BoundField.jsx";
+export { default as DateField } from "./forms/DateField.jsx";
+export { default as FieldError } from "./forms/FieldError.jsx";
+export { default as FieldFrame } from "./forms/FieldFrame.jsx";
+export { default as FormError } from "./forms/FormError.jsx";
+export { default as PickerField } from "./forms/PickerField.jsx";
+export { default as TextField } from "./forms/TextField.jsx";
+export { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from "./forms/inputProps.js";
+export { createSubmitHandler, useSchemaForm } from "./forms/schemaForm.js";
+export { useUnsavedChangesGuard } from "./forms/useUnsavedChangesGuard.js";
+
+export { default as Card } from "./layout/Card.jsx";
+export { default as Column } from "./layout/Column.jsx";
+export { default as Divider } from "./layout/Divider.jsx";
+export { default as Grid } from "./layout/Grid.jsx";
+export { default as HeaderButton } from "./layout/HeaderButton.jsx";
+export { default as KeyboardScrollView } from "./layout/KeyboardScrollView.jsx";
+export { default as Row } from "./layout/Row.jsx";
+export { default as Screen } from "./layout/Screen.jsx";
+export { default as ScreenErrorBoundary } from "./layout/ScreenErrorBoundary.jsx";
+export { default as Section } from "./layout/Section.jsx";
+export { useIsWideWindow } from "./layout/useIsWideWindow.js";
+
+export { default as List } from "./lists/List.jsx";
+export { default as NoMatchesState } from "./lists/NoMatchesState.jsx";
+export { default as PagedList } from "./lists/PagedList.jsx";
+export { default as SearchBox } from "./lists/SearchBox.jsx";
+export { default as SearchList } from "./lists/SearchList.jsx";
+export { useSearch } from "./lists/useSearch.js";
+
+export { default as DateRangeButton } from "./overlays/DateRangeButton.jsx";
+export { default as DateRangeDialog } from "./overlays/DateRangeDialog.jsx";
+export { default as Dialog } from "./overlays/Dialog.jsx";
+export { default as PickerSheet } from "./overlays/PickerSheet.jsx";
+export { default as Sheet } from "./overlays/Sheet.jsx";
+export { describeRange, getRecentRange } from "./overlays/dateRanges.js";
