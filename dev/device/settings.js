@@ -1,0 +1,44 @@
+import { createStore } from "zustand";
+import { persist } from "zustand/middleware";
+import { launchConfig } from "./launchConfig.js";
+
+const STORAGE_KEY = `device-settings:${launchConfig.runId}`;
+
+const DEFAULT_SETTINGS = {
+    position: null,
+    accuracy: 20,
+    positionAgeMs: 0,
+    isMocked: false,
+    isLocationEnabled: true,
+    hasLocationPermission: true,
+    hasCameraPermission: true,
+    isCameraBroken: false,
+    isPhotoDamaged: false,
+    isStorageFull: false,
+    isAirplaneMode: false,
+    canOpenLinks: true,
+    clockOffsetMs: 0,
+    fontScale: 1,
+    mapStyle: "drawn",
+};
+
+/** The simulated hardware state, shared through localStorage by the app and the dev panel. */
+export const settingsStore = createStore(
+    persist(() => ({ ...DEFAULT_SETTINGS, ...launchConfig.settings }), { name: STORAGE_KEY }),
+);
+
+window.addEventListener("storage", event => {
+    if (event.key === STORAGE_KEY) {
+        settingsStore.persist.rehydrate();
+    }
+});
+
+export const getSettings = () => settingsStore.getState();
+
+export const changeSettings = changes => {
+    const unknownName = Object.keys(changes).find(name => !(name in DEFAULT_SETTINGS));
+    if (unknownName) {
+        throw new Error(`Unknown device setting "${unknownName}"`);
+    }
+    settingsStore.setState(changes);
+};

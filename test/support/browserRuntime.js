@@ -1,0 +1,31 @@
+import { once } from "node:events";
+import express from "express";
+import { chromium } from "playwright-core";
+import { getBuildDirectory } from "./browserBuild.js";
+import { findChromium } from "./browserExecutable.js";
+
+const CHROMIUM_ARGUMENTS = [
+    "--disable-gpu",
+    "--disable-quic",
+    // A phone has no same-origin policy, so the server sends no CORS headers.
+    "--disable-web-security",
+];
+
+/** Starts Chromium and a static server for the app's build. */
+export const startRuntime = async () => {
+    const buildDirectory = await getBuildDirectory();
+    const browser = await chromium.launch({
+        executablePath: findChromium(),
+        args: CHROMIUM_ARGUMENTS,
+    });
+    const staticServer = express()
+        .use(express.static(buildDirectory, { immutable: true, maxAge: "1d" }))
+        .listen(0, "127.0.0.1");
+    await once(staticServer, "listening");
+
+    const close = async () => {
+        await browser.close();
+        staticServer.close();
+    };
+    return { browser, appUrl: `http://127.0.0.1:${staticServer.address().port}/app/`, close };
+};
