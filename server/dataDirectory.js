@@ -1,0 +1,10 @@
+import { mkdirSync } from "node:fs";
+import path from "node:path";
+
+export const getDatabasePath = dataDirectory => path.join(dataDirectory, "shelftrail.db");
+
+export const getMediaDirectory = dataDirectory => path.join(dataDirectory, "media");
+
+/** Creates the directory for its owner only: it holds password hashes, positions and faces. */
+export const createDataDirectory = dataDirectory =>
+    mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });

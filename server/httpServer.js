@@ -1,0 +1,33 @@
+import { once } from "node:events";
+import { createServer } from "node:http";
+
+// Longer than the idle timeout of common reverse proxies, which would otherwise reuse a
+// connection that this server is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 125_000;
+const SHUTDOWN_TIMEOUT_MS = 25_000;
+const IDLE_CHECK_INTERVAL_MS = 20;
+
+const getServerUrl = server => {
+    const { address, family, port } = server.address();
+    return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
+};
+
+/** Serves `app`. `close` stops accepting connections and waits for the requests in flight. */
+export const startHttpServer = async (app, { host, port }) => {
+    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+    await once(server.listen(port, host), "listening");
+
+    const close = async ({ timeoutMs = SHUTDOWN_TIMEOUT_MS } = {}) => {
+        // Without these two steps a keep-alive connection would stay open until the timeout.
+        server.prependListener("request", (_request, response) =>
+            response.setHeader("Connection", "close"),
+        );
+        const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+        const timeout = setTimeout(() => server.closeAllConnections(), timeoutMs);
+        await once(server.close(), "close");
+        clearInterval(idleCheck);
+        clearTimeout(timeout);
+    };
+
+    return { url: getServerUrl(server), close };
+};

@@ -1,0 +1,62 @@
+// `change` is {orgPk, date}, as in territoryWrites.js.
+import { getStatement } from "../database/connection.js";
+import { updateOutletHistory } from "./outletHistory.js";
+import { allocateRevision } from "./revisions.js";
+import { toWeekdayMask } from "./territoryDefinitions.js";
+
+/** Returns the keys of those `outletIds` that exist in the organisation and are not deleted. */
+export const findOutletPks = (database, orgPk, outletIds) =>
+    getStatement(
+        database,
+        `SELECT outlets.pk FROM json_each(?) AS ids CROSS JOIN outlets ON outlets.id = ids.value
+        WHERE outlets.org_pk = ? AND outlets.deleted = 0`,
+    )
+        .all(JSON.stringify(outletIds), orgPk)
+        .map(({ pk }) => pk);
+
+const setOutletColumn = (database, { orgPk, date }, outletPks, { column, value }) => {
+    const statement = getStatement(
+        database,
+        `UPDATE outlets SET ${column} = @value, revision = @revision
+        WHERE pk = @pk AND org_pk = @orgPk AND ${column} IS NOT @value`,
+    );
+    for (const pk of outletPks) {
+        const revision = allocateRevision(database, orgPk);
+        if (statement.run({ pk, orgPk, value, revision }).changes > 0) {
+            updateOutletHistory(database, pk, date);
+        }
+    }
+};
+
+export const assignOutlets = (database, change, outletPks, userPk) =>
+    setOutletColumn(database, change, outletPks, { column: "assigned_user_pk", value: userPk });
+
+export const scheduleOutlets = (database, change, outletPks, visitWeekdays) =>
+    setOutletColumn(database, change, outletPks, {
+        column: "weekday_mask",
+        value: toWeekdayMask(visitWeekdays),
+    });
+
+export const detachOutletsFromDistributor = (database, change, distributorPk) => {
+    const outletPks = getStatement(
+        database,
+        "SELECT pk FROM outlets WHERE distributor_pk = ? AND deleted = 0",
+    )
+        .all(distributorPk)
+        .map(({ pk }) => pk);
+    setOutletColumn(database, change, outletPks, { column: "distributor_pk", value: null });
+};
+
+/** Sets the outlet's last audit date unless it already has the same or a later one. */
+export const advanceLastAuditDate = (database, { orgPk, outletPk, date }) => {
+    const isUpToDate = getStatement(
+        database,
+        "SELECT 1 FROM outlets WHERE pk = ? AND last_audit_date >= ?",
+    ).get(outletPk, date);
+    if (!isUpToDate) {
+        getStatement(
+            database,
+            "UPDATE outlets SET last_audit_date = ?, revision = ? WHERE pk = ? AND org_pk = ?",
+        ).run(date, allocateRevision(database, orgPk), outletPk, orgPk);
+    }
+};
