@@ -1,0 +1,55 @@
+import { getAttendanceDayId, getMinutesWorked } from "../../../rules/attendance.js";
+import { pickCaptureFields } from "../captures/attendance.js";
+import { findRecord } from "../queue/record.js";
+import { createTimeComparator } from "../sorting.js";
+
+/**
+ * Returns the day of `userId` on `date` from the local `records` and the server's copy, or null
+ * before a check-in. The server's captures win, since the first to arrive counts. Corrections are
+ * passed through and decide nothing, so they never block a capture.
+ */
+export const mergeDay = ({ records, serverDay, userId, date }) => {
+    const id = getAttendanceDayId(userId, date);
+    const record = findRecord(records, "attendance", id);
+    const sources = [serverDay, record?.serverRow, record?.body].filter(day => day?.id === id);
+    const checkInSource = sources.find(day => day.checkInAt);
+    if (!checkInSource) {
+        return null;
+    }
+    const captures = {
+        ...pickCaptureFields(checkInSource, "checkIn"),
+        ...pickCaptureFields(sources.find(day => day.checkOutAt) ?? checkInSource, "checkOut"),
+    };
+    return {
+        id,
+        date,
+        ...captures,
+        minutesWorked: getMinutesWorked(captures),
+        corrections: sources[0].corrections ?? [],
+        uploadState: record?.state ?? "submitted",
+    };
+};
+
+const toVisit = ({ id, type, state, body, outletName, capturedAt }) => ({
+    id,
+    type: type === "audit" ? "audit" : "missed",
+    outletId: body.outletId,
+    outletName,
+    at: capturedAt,
+    lat: body.lat,
+    lng: body.lng,
+    reason: body.reason ?? null,
+    uploadState: state,
+});
+
+/** Returns the audits and missed visits of day `dayId` in time order, each id once. */
+export const mergeVisits = ({ records, serverDay, dayId }) => {
+    const serverVisits = serverDay?.id === dayId ? serverDay.visits : [];
+    const visitsById = new Map(
+        serverVisits.map(visit => [visit.id, { ...visit, uploadState: "submitted" }]),
+    );
+    for (const record of records.filter(({ body }) => body.attendanceDayId === dayId)) {
+        visitsById.set(record.id, { ...visitsById.get(record.id), ...toVisit(record) });
+    }
+    return [...visitsById.values()].sort(createTimeComparator("at"));
+};

@@ -1,0 +1,95 @@
+import { hashKey, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+import { isRejection } from "../Api/ApiError.js";
+import { useUser } from "./session.js";
+import { useWorkspace } from "./syncContext.js";
+
+const STORED_QUERY_META = { isStored: true };
+
+/** Returns the query for the stored copy of `queryKey`, and a wrapper that keeps that copy current. */
+const useStoredCopy = (queryKey, enabled) => {
+    const { queryCache } = useWorkspace();
+    // A supervisor who becomes a rep must not read what they fetched before.
+    const queryHash = hashKey([useUser().role, queryKey]);
+    const copyQuery = useQuery({
+        queryKey: ["storedCopy", queryHash],
+        queryFn: () => queryCache.readResponse(queryHash),
+        enabled,
+        gcTime: 0,
+    });
+
+    const storeResult = async request => {
+        try {
+            const data = await request;
+            queryCache.writeResponse(queryHash, data);
+            return data;
+        } catch (error) {
+            if (isRejection(error)) {
+                queryCache.writeResponse(queryHash, null);
+            }
+            throw error;
+        }
+    };
+
+    return { copyQuery, storeResult };
+};
+
+const combineQueries = (query, copyQuery) => {
+    const isRefused = query.isError && isRejection(query.error);
+    const fetchedData = isRefused ? undefined : query.data;
+    const storedData = isRefused ? undefined : (copyQuery.data ?? undefined);
+    const hasData = fetchedData !== undefined || storedData !== undefined;
+    const isLoading = !hasData && (query.isLoading || copyQuery.isLoading);
+    return {
+        fetchedData,
+        storedData,
+        state: {
+            error: isLoading ? null : query.error,
+            isLoading,
+            isFromStorage: hasData && fetchedData === undefined,
+            isRefreshing: query.isFetching,
+            refetch: query.refetch,
+        },
+    };
+};
+
+/** Like `useQuery`, but shows the last response from storage until, or unless, a new one arrives. */
+export const useStoredQuery = ({ queryKey, queryFn, enabled = true }) => {
+    const { copyQuery, storeResult } = useStoredCopy(queryKey, enabled);
+    const query = useQuery({
+        queryKey,
+        queryFn: context => storeResult(queryFn(context)),
+        enabled,
+        meta: STORED_QUERY_META,
+    });
+    const { fetchedData, storedData, state } = combineQueries(query, copyQuery);
+    return { ...state, data: state.isFromStorage ? storedData : fetchedData };
+};
+
+/** Like `useStoredQuery` for a list of `{items, next}` pages. Only the first page is stored. */
+export const useStoredPages = ({ queryKey, fetchPage, enabled = true }) => {
+    const { copyQuery, storeResult } = useStoredCopy(queryKey, enabled);
+    const query = useInfiniteQuery({
+        queryKey,
+        queryFn: ({ pageParam: cursor, signal }) => {
+            const request = fetchPage({ cursor, signal });
+            return cursor === null ? storeResult(request) : request;
+        },
+        initialPageParam: null,
+        getNextPageParam: page => page.next,
+        enabled,
+        meta: STORED_QUERY_META,
+    });
+    const { fetchedData, storedData, state } = combineQueries(query, copyQuery);
+    const items = useMemo(
+        () => fetchedData?.pages.flatMap(page => page.items) ?? storedData?.items ?? [],
+        [fetchedData, storedData],
+    );
+    return {
+        ...state,
+        items,
+        hasMore: query.hasNextPage,
+        isLoadingMore: query.isFetchingNextPage,
+        loadMore: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),
+    };
+};

@@ -1,0 +1,37 @@
+import { useCallback, useMemo } from "react";
+import { getAttendanceDayId, getDayStatus } from "../../rules/attendance.js";
+import { mergeDay, mergeVisits } from "../Sync/views/today.js";
+import { useClockValue, useNow, useToday } from "./clock.js";
+import { useUser } from "./session.js";
+import { useRecordView, useWorkspace } from "./syncContext.js";
+
+export { useNow, useToday };
+
+const useTodayIdentity = () => {
+    const userId = useUser().id;
+    const date = useToday();
+    return useMemo(
+        () => ({ userId, date, dayId: getAttendanceDayId(userId, date) }),
+        [userId, date],
+    );
+};
+
+const useTodayView = mergeSources => {
+    const identity = useTodayIdentity();
+    const deriveValue = useCallback(
+        (records, { day }) => mergeSources({ records, serverDay: day, ...identity }),
+        [mergeSources, identity],
+    );
+    return useRecordView(deriveValue, useWorkspace().serverDay.store);
+};
+
+export const useTodayAttendance = () => {
+    const { date, dayId } = useTodayIdentity();
+    const day = useTodayView(mergeDay);
+    const status = useClockValue(now => (day ? getDayStatus(day, now) : "none"));
+    return { date, dayId, day, status, isOpen: status === "open", ...useWorkspace().attendance };
+};
+
+export const useTodayVisits = () => useTodayView(mergeVisits);
+
+export const useSubmitMissedVisit = () => useWorkspace().visits.submitMissedVisit;
