@@ -1,0 +1,74 @@
+import {
+    usePanGesture,
+    usePinchGesture,
+    useSimultaneousGestures,
+    useTapGesture,
+} from "react-native-gesture-handler";
+import { useSharedValue } from "react-native-reanimated";
+import { scheduleOnRN } from "react-native-worklets";
+import { panCamera, zoomCamera } from "./layout/camera.js";
+
+const TOUCH_SLOP = 10;
+// A drag that begins vertically is left to the screen's scroll view.
+const EMBEDDED_PAN_LIMITS = {
+    activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
+    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
+};
+
+/** Moves `liveCamera` on the UI thread, and calls `onMoveEnd(camera)` when the last finger lifts. */
+export const useMapGestures = ({ liveCamera, size, isFullScreen, canTap, onMoveEnd, onTap }) => {
+    const activeGestureCount = useSharedValue(0);
+
+    const onActivate = () => {
+        "worklet";
+        activeGestureCount.set(activeGestureCount.get() + 1);
+    };
+    const onDeactivate = () => {
+        "worklet";
+        activeGestureCount.set(activeGestureCount.get() - 1);
+        if (activeGestureCount.get() === 0) {
+            scheduleOnRN(onMoveEnd, liveCamera.get());
+        }
+    };
+    const zoomAt = (zoomChange, x, y) => {
+        "worklet";
+        liveCamera.set(
+            zoomCamera(liveCamera.get(), zoomChange, x - size.width / 2, y - size.height / 2),
+        );
+    };
+
+    const panGesture = usePanGesture({
+        ...(isFullScreen ? null : EMBEDDED_PAN_LIMITS),
+        averageTouches: true,
+        onActivate,
+        onDeactivate,
+        onUpdate: event => {
+            "worklet";
+            liveCamera.set(panCamera(liveCamera.get(), event.changeX, event.changeY));
+        },
+    });
+    const pinchGesture = usePinchGesture({
+        onActivate,
+        onDeactivate,
+        onUpdate: event => {
+            "worklet";
+            zoomAt(Math.log2(event.scaleChange), event.focalX, event.focalY);
+        },
+    });
+    // One tap places the pin where there is one; elsewhere two taps zoom in.
+    const tapGesture = useTapGesture({
+        numberOfTaps: canTap ? 1 : 2,
+        maxDistance: TOUCH_SLOP,
+        onActivate: event => {
+            "worklet";
+            if (canTap) {
+                scheduleOnRN(onTap, { x: event.x, y: event.y });
+            } else {
+                zoomAt(1, event.x, event.y);
+                scheduleOnRN(onMoveEnd, liveCamera.get());
+            }
+        },
+    });
+
+    return useSimultaneousGestures(panGesture, pinchGesture, tapGesture);
+};
