@@ -2,18 +2,10 @@ import { randomUUID } from "node:crypto";
 import { mkdirSync, rmSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { syncToDisk } from "../syncToDisk.js";
 
 /** Holds files that are still being written. Nothing in it is referenced by the database. */
 export const INCOMING_DIRECTORY_NAME = "incoming";
-
-const syncDirectory = async directory => {
-    const handle = await fs.open(directory, "r");
-    try {
-        await handle.sync();
-    } finally {
-        await handle.close();
-    }
-};
 
 /**
  * Returns a media store that keeps its files under `rootDirectory`. A `name` is a relative path.
@@ -34,7 +26,7 @@ export const createDiskMediaStore = rootDirectory => {
         const parentName = path.dirname(name);
         await createDurableDirectory(parentName);
         await fs.mkdir(path.join(rootDirectory, name), { recursive: true });
-        await syncDirectory(path.join(rootDirectory, parentName));
+        await syncToDisk(path.join(rootDirectory, parentName));
         durableDirectoryNames.add(name);
     };
 
@@ -49,7 +41,7 @@ export const createDiskMediaStore = rootDirectory => {
             await fs.rm(temporaryPath, { force: true });
             throw error;
         }
-        await syncDirectory(path.dirname(filePath));
+        await syncToDisk(path.dirname(filePath));
     };
 
     const readFile = async name => {

@@ -1,3 +1,68 @@
 import { Router } from "express";
+import { z } from "zod";
+import { auditSchema } from "../../rules/audit.js";
+import { createMissingError } from "../errors.js";
+import { buildPage, decodeCursor, encodeCursor, parsePageQuery } from "../paging.js";
+import {
+    findAuditDetail,
+    getAuditItem,
+    listAuditRows,
+    toAuditItem,
+} from "../queries/auditReads.js";
+import { storeAudit } from "../queries/auditWrites.js";
+import { listLastVisits } from "../queries/lastVisits.js";
+import { ROLLUP_BATCH_SIZE } from "../queries/rollups.js";
+import { getVisitSortKey } from "../queries/visitFilters.js";
+import { listAuditsWithFinding } from "../reports/findings.js";
+import { refreshRollups } from "../reports/refreshRollups.js";
+import { parseInput, parsePathId } from "../validation.js";
+import { findingFilterSchema, visitSortKeySchema } from "./recordFilters.js";
+import { describeUpload, sendStoredRecord } from "./recordUploads.js";
 
-export const createAuditsRouter = () => Router();
+const lastVisitCursorSchema = z.tuple([z.int(), z.string()]);
+
+export const createAuditsRouter = ({ database, writer, clock, logger }) => {
+    const router = Router();
+
+    // Not awaited: a failed roll-up must not fail an upload, and the next report repeats it.
+    const startRollup = () =>
+        refreshRollups({ database, writer }).catch(error =>
+            logger.error({ err: error }, "roll-up failed"),
+        );
+
+    router.post("/audits", async (request, response) => {
+        const upload = describeUpload(request, clock);
+        const audit = parseInput(auditSchema, request.body);
+        const { created, auditPk } = await writer.write(() => storeAudit(database, audit, upload));
+        if (created && auditPk % ROLLUP_BATCH_SIZE === 0) {
+            startRollup();
+        }
+        sendStoredRecord(response, { created, item: getAuditItem(database, auditPk) });
+    });
+
+    router.get("/audits", async (request, response) => {
+        const filters = parseInput(findingFilterSchema, request.query);
+        const { after, limit } = parsePageQuery(request.query, visitSortKeySchema);
+        const listRows = filters.finding ? listAuditsWithFinding : listAuditRows;
+        const toItem = filters.finding ? row => getAuditItem(database, row.pk) : toAuditItem;
+        const rows = await listRows(database, request.caller, filters, { after, limit: limit + 1 });
+        response.json(buildPage(rows, limit, { getSortKey: getVisitSortKey, toItem }));
+    });
+
+    router.get("/audits/:id", (request, response) => {
+        const audit = findAuditDetail(database, request.caller, parsePathId(request, "audit"));
+        if (!audit) {
+            throw createMissingError("audit");
+        }
+        response.json(audit);
+    });
+
+    router.get("/last-visits", (request, response) => {
+        const { cursor: encodedCursor } = request.query;
+        const after = encodedCursor ? decodeCursor(encodedCursor, lastVisitCursorSchema) : null;
+        const { items, cursor, hasMore } = listLastVisits(database, request.caller, after);
+        response.json({ items, cursor: cursor && encodeCursor(cursor), hasMore });
+    });
+
+    return router;
+};

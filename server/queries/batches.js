@@ -1,0 +1,17 @@
+const BATCH_SIZE = 250;
+
+/**
+ * Yields the rows of a keyset-paged query in arrays. No statement stays open between batches, so
+ * the consumer may use the connection or wait. `listBatch` takes `{after, limit}`.
+ */
+export function* iterateBatches(listBatch, getSortKey, initialSortKey = null) {
+    let after = initialSortKey;
+    while (true) {
+        const rows = listBatch({ after, limit: BATCH_SIZE });
+        yield rows;
+        if (rows.length < BATCH_SIZE) {
+            return;
+        }
+        after = getSortKey(rows.at(-1));
+    }
+}

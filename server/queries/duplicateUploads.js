@@ -1,0 +1,22 @@
+import { ApiError } from "../errors.js";
+
+// SQLite stores UTF-8, in which an unpaired surrogate cannot be written.
+const serialize = body =>
+    JSON.stringify(body, (_key, value) =>
+        typeof value === "string" ? value.toWellFormed() : value,
+    );
+
+/**
+ * Throws a conflict unless `body` repeats what `user` stored as `storedItem`. Parsing `storedItem`
+ * with the body's `schema` drops the fields that the server added.
+ */
+export const assertSameUpload = ({ schema, body, storedItem, user, recordName }) => {
+    const isSame =
+        storedItem?.userId === user.id && serialize(schema.parse(storedItem)) === serialize(body);
+    if (!isSame) {
+        throw new ApiError(
+            "conflict",
+            `A different version of this ${recordName} is already stored, and cannot be changed.`,
+        );
+    }
+};

@@ -1,0 +1,91 @@
+// `filters` is {from, to, userId, distributorId}.
+import { getStatement } from "../database/connection.js";
+import { buildFilterCondition, getRecordParameters } from "./recordConditions.js";
+import { buildVisitScope } from "./visitFilters.js";
+
+const HISTORY_ON_LAST_DATE = "history.from_date <= @to AND @to < history.to_date";
+
+export const listDailyFacings = (database, caller, filters) => {
+    const { source, condition, parameters } = buildVisitScope(database, "audits", caller, filters);
+    return getStatement(
+        database,
+        `SELECT visit.date, count(*) AS auditCount, sum(shelf_our_facings) AS ourFacings,
+                sum(shelf_total_facings) AS totalFacings
+         FROM ${source} WHERE ${condition} GROUP BY visit.date ORDER BY visit.date`,
+    ).all(parameters);
+};
+
+/** Returns the outlet pk of each row of `table` ("audits" or "missed_visits") in `filters`. */
+export const listVisitOutletPks = (database, table, caller, filters) => {
+    const { source, condition, parameters } = buildVisitScope(database, table, caller, filters);
+    const sql = `SELECT json_group_array(visit.outlet_pk) AS pks FROM ${source} WHERE ${condition}`;
+    return JSON.parse(getStatement(database, sql).get(parameters).pks);
+};
+
+/** Returns the outlets that existed, with the given rep and distributor, on the date `to`. */
+export const listTerritoryOutletPks = (database, caller, { to, userId, distributorId }) =>
+    getStatement(
+        database,
+        `SELECT history.outlet_pk FROM outlet_history AS history
+         WHERE ${buildFilterCondition("history", { userId, distributorId })}
+           AND ${HISTORY_ON_LAST_DATE}`,
+    )
+        .pluck()
+        .all(getRecordParameters(caller, { to, userId, distributorId }));
+
+const selectLastDate = table =>
+    `coalesce((SELECT max(date) FROM ${table} WHERE outlet_pk = outlet.value AND date <= @to), '')`;
+
+/** Returns a page of `outletPks`, ordered by their last visit up to `to`; never visited is first. */
+export const listOutletsByLastVisit = (database, outletPks, { to, offset, limit }) =>
+    getStatement(
+        database,
+        `WITH page AS (
+             SELECT outlet.value AS outlet_pk,
+                    max(${selectLastDate("audits")}, ${selectLastDate("missed_visits")}) AS last_date
+             FROM json_each(@outletPks) AS outlet
+             ORDER BY last_date, outlet_pk LIMIT @limit OFFSET @offset)
+         SELECT outlets.pk AS outletPk, outlets.id AS outletId, outlets.name AS outletName,
+                distributors.name AS distributorName, users.name AS userName,
+                nullif(page.last_date, '') AS lastVisitDate
+         FROM page CROSS JOIN outlets ON outlets.pk = page.outlet_pk
+         LEFT JOIN outlet_history AS history
+             ON history.outlet_pk = outlets.pk AND ${HISTORY_ON_LAST_DATE}
+         LEFT JOIN distributors ON distributors.pk = history.distributor_pk
+         LEFT JOIN users ON users.pk = history.user_pk
+         ORDER BY page.last_date, page.outlet_pk`,
+    ).all({ outletPks: JSON.stringify(outletPks), to, offset, limit });
+
+const selectFromPreviousAudit = column => `
+    SELECT ${column} FROM audits AS previous INDEXED BY audits_by_outlet
+    WHERE previous.outlet_pk = latest.outlet_pk
+      AND (previous.date, previous.visited_ms) < (latest.date, latest.visited_ms)
+    ORDER BY previous.date DESC, previous.visited_ms DESC LIMIT 1`;
+
+/**
+ * Returns each outlet's last audit in `filters` if its shelf share is below that of the outlet's
+ * audit before it, largest fall first.
+ */
+export const listShelfShareDropAuditPks = (database, caller, filters) => {
+    const { source, condition, parameters } = buildVisitScope(database, "audits", caller, filters);
+    // SQLite takes the bare columns from the row that has the max().
+    return getStatement(
+        database,
+        `WITH latest AS (
+             SELECT visit.pk, visit.outlet_pk, visit.date, visit.shelf_share,
+                    max(visit.visited_ms) AS visited_ms
+             FROM ${source} WHERE ${condition} GROUP BY visit.outlet_pk),
+         changes AS MATERIALIZED (
+             SELECT pk, shelf_share - (${selectFromPreviousAudit("shelf_share")}) AS change
+             FROM latest)
+         SELECT pk FROM changes WHERE change < 0 ORDER BY change, pk`,
+    )
+        .pluck()
+        .all(parameters);
+};
+
+export const findPreviousAuditPk = (database, auditPk) =>
+    getStatement(
+        database,
+        `SELECT (${selectFromPreviousAudit("pk")}) AS pk FROM audits AS latest WHERE latest.pk = ?`,
+    ).get(auditPk).pk;

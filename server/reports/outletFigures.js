@@ -1,0 +1,68 @@
+// Figures with one row per outlet. `range` is the {offset, limit} of the rows to return, and each
+// list function returns {count, items}.
+import { getAuditItem } from "../queries/auditReads.js";
+import {
+    findPreviousAuditPk,
+    listOutletsByLastVisit,
+    listShelfShareDropAuditPks,
+    listTerritoryOutletPks,
+    listVisitOutletPks,
+} from "../queries/reports.js";
+import { listStockOutAuditPks } from "../queries/stockOuts.js";
+import { selectRange } from "./ranges.js";
+
+/** The outlets in scope are the territory on the last date, plus any other outlet visited. */
+export const loadCoverage = (database, caller, filters) => {
+    const auditedPks = new Set(listVisitOutletPks(database, "audits", caller, filters));
+    const missedPks = listVisitOutletPks(database, "missed_visits", caller, filters);
+    const visitedPks = new Set([...auditedPks, ...missedPks]);
+    const outletPks = new Set([
+        ...listTerritoryOutletPks(database, caller, filters),
+        ...visitedPks,
+    ]);
+    return { outletPks, visitedPks, auditedPks, missedVisitCount: missedPks.length };
+};
+
+/** Lists the outlets of `coverage`, longest unvisited first. `visited` is optional. */
+export const listCoverageOutlets = (database, coverage, { to, visited }, range) => {
+    const { visitedPks } = coverage;
+    const outletPks = [...coverage.outletPks].filter(
+        pk => visited === undefined || visitedPks.has(pk) === visited,
+    );
+    const rows = listOutletsByLastVisit(database, outletPks, { to, ...range });
+    return {
+        count: outletPks.length,
+        items: rows.map(({ outletPk, ...item }) => ({
+            ...item,
+            visited: visitedPks.has(outletPk),
+        })),
+    };
+};
+
+const toOutletAuditItem = ({ id, outletId, outletName, distributorName, userName, date }) => ({
+    outletId,
+    outletName,
+    distributorName,
+    userName,
+    auditId: id,
+    date,
+});
+
+export const listShelfShareDrops = (database, caller, filters, range) =>
+    selectRange(listShelfShareDropAuditPks(database, caller, filters), range, auditPk => {
+        const audit = getAuditItem(database, auditPk);
+        const previousAudit = getAuditItem(database, findPreviousAuditPk(database, auditPk));
+        return {
+            ...toOutletAuditItem(audit),
+            shelfShare: audit.shelfShare,
+            previousAuditId: previousAudit.id,
+            previousDate: previousAudit.date,
+            previousShelfShare: previousAudit.shelfShare,
+            change: audit.shelfShare - previousAudit.shelfShare,
+        };
+    });
+
+export const listStockOuts = (database, caller, filters, range) =>
+    selectRange(listStockOutAuditPks(database, caller, filters), range, auditPk =>
+        toOutletAuditItem(getAuditItem(database, auditPk)),
+    );

@@ -1,0 +1,94 @@
+import { isSupervisor } from "../../rules/accounts.js";
+import { hasPosition } from "../../rules/geo.js";
+import { selectPlannedOutlets } from "../../rules/plan.js";
+import { toDayItem } from "../queries/attendanceDayItems.js";
+import { iterateStoredDays } from "../queries/attendanceReads.js";
+import {
+    getOutletName,
+    listAssignedOutlets,
+    listDueFollowUps,
+    listVisitActivity,
+} from "../queries/team.js";
+import { listAllUsers } from "../queries/users.js";
+import { listVisitFlags } from "../queries/visitReads.js";
+
+const NOT_STARTED = {
+    status: "notStarted",
+    dayId: null,
+    checkInAt: null,
+    checkOutAt: null,
+    minutesWorked: null,
+    auditCount: 0,
+    missedVisitCount: 0,
+    lastSeen: null,
+    flags: [],
+};
+
+const findLastSeen = (database, events) => {
+    const lastEvent = events
+        .filter(hasPosition)
+        .reduce(
+            (latest, event) =>
+                latest && Date.parse(latest.at) > Date.parse(event.at) ? latest : event,
+            null,
+        );
+    if (!lastEvent) {
+        return null;
+    }
+    const { type, at, lat, lng, outletPk, address } = lastEvent;
+    return { type, at, lat, lng, place: outletPk ? getOutletName(database, outletPk) : address };
+};
+
+const describeDay = (database, { day, visits, now }) => {
+    const item = toDayItem(day, now);
+    return {
+        status: item.status,
+        dayId: item.id,
+        checkInAt: item.effectiveCheckInAt,
+        checkOutAt: item.effectiveCheckOutAt,
+        minutesWorked: item.minutesWorked,
+        auditCount: day.auditCount,
+        missedVisitCount: day.missedVisitCount,
+        lastSeen: findLastSeen(database, [...visits, ...day.captures]),
+        flags: [...new Set([...item.flags, ...visits.flatMap(listVisitFlags)])],
+    };
+};
+
+const describeProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
+    const followUps = outlets.map(outlet => followUpsByOutlet.get(outlet.id)).filter(Boolean);
+    const plannedOutlets = selectPlannedOutlets({ outlets, followUps, date });
+    const visitedPks = new Set(visits.map(visit => visit.outletPk));
+    return {
+        plannedCount: plannedOutlets.length,
+        plannedVisitedCount: plannedOutlets.filter(outlet => visitedPks.has(outlet.id)).length,
+        visitedCount: visitedPks.size,
+    };
+};
+
+/** Returns one item for each active rep, and for anyone else who has a day on `date`. */
+export const listTeamMembers = (database, caller, { date, now }) => {
+    const { orgPk } = caller;
+    const days = [...iterateStoredDays(database, caller, { from: date, to: date })];
+    const daysByUserId = new Map(days.map(day => [day.userId, day]));
+    const followUpsByOutlet = new Map(
+        listDueFollowUps(database, { orgPk, date }).map(followUp => [followUp.outletId, followUp]),
+    );
+    const isListed = user => daysByUserId.has(user.id) || (user.active && !isSupervisor(user));
+
+    const toMemberItem = user => {
+        const day = daysByUserId.get(user.id);
+        const visits = day ? listVisitActivity(database, day.pk) : [];
+        const outlets = listAssignedOutlets(database, { userPk: user.pk, date });
+        return {
+            userId: user.id,
+            name: user.name,
+            role: user.role,
+            invited: Boolean(user.invited),
+            lastContactAt: user.lastContactAt,
+            ...(day ? describeDay(database, { day, visits, now }) : NOT_STARTED),
+            ...describeProgress({ outlets, followUpsByOutlet, visits, date }),
+        };
+    };
+
+    return listAllUsers(database, orgPk).filter(isListed).map(toMemberItem);
+};
