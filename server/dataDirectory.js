@@ -1,4 +1,4 @@
-import { mkdirSync } from "node:fs";
+import { existsSync, mkdirSync } from "node:fs";
 import path from "node:path";
 
 export const getDatabasePath = dataDirectory => path.join(dataDirectory, "shelftrail.db");
@@ -8,3 +8,12 @@ export const getMediaDirectory = dataDirectory => path.join(dataDirectory, "medi
 /** Creates the directory for its owner only: it holds password hashes, positions and faces. */
 export const createDataDirectory = dataDirectory =>
     mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+
+/** For commands, which must not create an empty database in a mistyped directory. */
+export const getExistingDatabasePath = dataDirectory => {
+    const databasePath = getDatabasePath(dataDirectory);
+    if (!existsSync(databasePath)) {
+        throw new Error(`No Shelftrail database exists in ${dataDirectory}.`);
+    }
+    return databasePath;
+};

@@ -1,4 +1,5 @@
 import { addHours } from "date-fns/addHours";
+import { addMinutes } from "date-fns/addMinutes";
 import { ApiError, createFieldError } from "../errors.js";
 import { deleteCodes, findUserByCode, insertCode } from "../queries/accountCodes.js";
 import { deleteUserSessions } from "../queries/sessions.js";
@@ -6,7 +7,7 @@ import { findAccountByEmail, setPasswordHash } from "../queries/users.js";
 import { generateCode, hashCode } from "./secrets.js";
 
 export const INVITATION_LIFETIME_DAYS = 7;
-export const RESET_LIFETIME_HOURS = 1;
+export const RESET_LIFETIME_MINUTES = 60;
 
 const issueCode = (database, userPk, expiresAt) => {
     const code = generateCode();
@@ -22,7 +23,7 @@ export const issueInvitationCode = (database, userPk, now) => {
 
 /** Earlier reset codes stay valid; otherwise anyone could revoke one by requesting another. */
 export const issueResetCode = (database, userPk, now) =>
-    issueCode(database, userPk, addHours(now, RESET_LIFETIME_HOURS));
+    issueCode(database, userPk, addMinutes(now, RESET_LIFETIME_MINUTES));
 
 export const assertEmailAvailable = (database, email) => {
     if (findAccountByEmail(database, email)) {

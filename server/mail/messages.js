@@ -1,5 +1,5 @@
 // Plain text only, so a name can never become markup.
-import { INVITATION_LIFETIME_DAYS, RESET_LIFETIME_HOURS } from "../accounts/codes.js";
+import { INVITATION_LIFETIME_DAYS, RESET_LIFETIME_MINUTES } from "../accounts/codes.js";
 
 const toSingleLine = text => text.replace(/\s+/g, " ");
 
@@ -37,7 +37,7 @@ export const buildResetMail = ({ user, code }) => ({
         "",
         `Code: ${code}`,
         "",
-        `The code works once, within ${RESET_LIFETIME_HOURS * 60} minutes.`,
+        `The code works once, within ${RESET_LIFETIME_MINUTES} minutes.`,
         "If you did not ask for it, ignore this message. Your password has not changed.",
     ].join("\n"),
 });

@@ -3,7 +3,7 @@ const ISO_WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 export const toWeekdayMask = weekdays =>
     weekdays.reduce((mask, weekday) => mask | (1 << (weekday - 1)), 0);
 
-const toWeekdays = mask => ISO_WEEKDAYS.filter(weekday => mask & toWeekdayMask([weekday]));
+export const toWeekdays = mask => ISO_WEEKDAYS.filter(weekday => mask & toWeekdayMask([weekday]));
 
 /** Returns the form in which codes and SKUs are compared. SQLite's NOCASE covers only ASCII. */
 export const toUniqueKey = code => code.normalize("NFC").toLowerCase();

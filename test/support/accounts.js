@@ -9,6 +9,9 @@ const createUniqueEmail = role => {
     return `${role}${accountCount}@example.test`;
 };
 
+export const postRefresh = (server, { refreshToken }) =>
+    sendRequest(server.url, "POST", "/auth/refresh", { body: { refreshToken } });
+
 /** Returns an HTTP client for `session`. Like the app, it refreshes an expired token once. */
 export const createAccountClient = (server, session) => {
     const account = { ...session, email: session.user.email, password: TEST_PASSWORD };
@@ -20,9 +23,7 @@ export const createAccountClient = (server, session) => {
         if (response.body?.code !== "unauthenticated") {
             return response;
         }
-        const refreshResponse = await sendRequest(server.url, "POST", "/auth/refresh", {
-            body: { refreshToken: account.refreshToken },
-        });
+        const refreshResponse = await postRefresh(server, account);
         if (refreshResponse.status !== 200) {
             return refreshResponse;
         }
@@ -60,10 +61,17 @@ export const inviteMember = async (supervisor, { role = "rep", ...overrides } = 
         }),
     );
 
+export const postSignIn = (server, { email, password = TEST_PASSWORD }, headers) =>
+    sendRequest(server.url, "POST", "/auth/login", { body: { email, password }, headers });
+
+export const postCode = (server, { email, code, password = TEST_PASSWORD }) =>
+    sendRequest(server.url, "POST", "/auth/accept", { body: { email, code, password } });
+
+/** Returns the invitation or reset code in the text of a mail or of a command's output. */
+export const extractCode = text => /^Code: (\S+)/m.exec(text)[1];
+
 export const createMember = async (server, supervisor, overrides) => {
     const { user, code } = await inviteMember(supervisor, overrides);
-    const response = await sendRequest(server.url, "POST", "/auth/accept", {
-        body: { email: user.email, code, password: TEST_PASSWORD },
-    });
+    const response = await postCode(server, { email: user.email, code });
     return createAccountClient(server, getSuccessBody(response));
 };

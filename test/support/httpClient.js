@@ -1,3 +1,5 @@
+import assert from "node:assert/strict";
+
 const encodeBody = body =>
     typeof body === "string" || body instanceof FormData || body instanceof Uint8Array
         ? body
@@ -33,3 +35,6 @@ export const getSuccessBody = ({ status, body }) => {
     }
     return body;
 };
+
+export const assertApiError = (response, status, code) =>
+    assert.deepEqual({ status: response.status, code: response.body?.code }, { status, code });

@@ -1,0 +1,111 @@
+// A backup has the layout of a data directory: the database file and the media directory.
+import { constants, existsSync } from "node:fs";
+import fs from "node:fs/promises";
+import path from "node:path";
+import { openDatabase } from "./database/connection.js";
+import {
+    createDataDirectory,
+    getDatabasePath,
+    getExistingDatabasePath,
+    getMediaDirectory,
+} from "./dataDirectory.js";
+import { INCOMING_DIRECTORY_NAME } from "./media/diskMediaStore.js";
+import { renewDatabaseEpoch } from "./queries/revisions.js";
+import { syncToDisk } from "./syncToDisk.js";
+
+// SQLite restarts a backup whenever a write lands between two steps, so it is taken in one.
+const ALL_PAGES = 2 ** 31 - 1;
+
+const useDatabase = async (filePath, options, task) => {
+    const database = openDatabase(filePath, options);
+    try {
+        return await task(database);
+    } finally {
+        database.close();
+    }
+};
+
+const assertDatabaseIntact = database => {
+    const result = database.pragma("quick_check", { simple: true });
+    if (result !== "ok") {
+        throw new Error(`The database failed its integrity check: ${result}`);
+    }
+};
+
+const copyFile = async (sourcePath, targetPath) => {
+    await fs.copyFile(sourcePath, targetPath, constants.COPYFILE_FICLONE);
+    await syncToDisk(targetPath);
+};
+
+const copyMediaDirectory = async (sourceDirectory, targetDirectory) => {
+    await fs.mkdir(targetDirectory, { recursive: true });
+    for await (const entry of await fs.opendir(sourceDirectory)) {
+        const sourcePath = path.join(sourceDirectory, entry.name);
+        const targetPath = path.join(targetDirectory, entry.name);
+        if (!entry.isDirectory()) {
+            await copyFile(sourcePath, targetPath);
+        } else if (entry.name !== INCOMING_DIRECTORY_NAME) {
+            await copyMediaDirectory(sourcePath, targetPath);
+        }
+    }
+    await syncToDisk(targetDirectory);
+};
+
+/** Runs `build(partialPath)`, then renames the result, so `targetPath` is complete or absent. */
+const createAtomically = async (targetPath, build) => {
+    if (existsSync(targetPath)) {
+        throw new Error(
+            `${targetPath} already exists and was not modified. Use another directory.`,
+        );
+    }
+    const partialPath = `${targetPath}.partial-${process.pid}`;
+    try {
+        await build(partialPath);
+        await syncToDisk(partialPath);
+        await fs.rename(partialPath, targetPath);
+    } catch (error) {
+        await fs.rm(partialPath, { recursive: true, force: true });
+        throw error;
+    }
+    await syncToDisk(path.dirname(targetPath));
+};
+
+/**
+ * Safe while the server runs. A photo's file is written before its row and never changes, so
+ * copying the database first guarantees that every photo it lists is copied too.
+ */
+export const createBackup = async ({ dataDirectory, backupDirectory }) => {
+    const sourcePath = getExistingDatabasePath(dataDirectory);
+    await createAtomically(backupDirectory, async partialDirectory => {
+        const snapshotPath = getDatabasePath(partialDirectory);
+        createDataDirectory(partialDirectory);
+        await useDatabase(sourcePath, { readonly: true }, database =>
+            database.backup(snapshotPath, { progress: () => ALL_PAGES }),
+        );
+        await syncToDisk(snapshotPath);
+        await useDatabase(snapshotPath, { readonly: true }, assertDatabaseIntact);
+        await copyMediaDirectory(
+            getMediaDirectory(dataDirectory),
+            getMediaDirectory(partialDirectory),
+        );
+    });
+};
+
+/** Refuses a `dataDirectory` that holds a database, and a damaged or newer backup. */
+export const restoreBackup = async ({ dataDirectory, backupDirectory }) => {
+    const snapshotPath = getExistingDatabasePath(backupDirectory);
+    await createAtomically(getDatabasePath(dataDirectory), async partialPath => {
+        createDataDirectory(dataDirectory);
+        await copyFile(snapshotPath, partialPath);
+        // The copy inherits the mode of the backup, which may be read-only.
+        await fs.chmod(partialPath, 0o600);
+        await useDatabase(partialPath, { readonly: false }, database => {
+            assertDatabaseIntact(database);
+            renewDatabaseEpoch(database);
+        });
+        await copyMediaDirectory(
+            getMediaDirectory(backupDirectory),
+            getMediaDirectory(dataDirectory),
+        );
+    });
+};
