@@ -13,6 +13,7 @@ const ListCard = ({
     tone = "brand",
     onPress,
     label,
+    avatar,
     leading,
     trailing,
     actions,
@@ -27,6 +28,7 @@ const ListCard = ({
     const content = (
         <>
             {isSelectable && <CheckMark checked={selected} />}
+            {avatar}
             <View style={styles.lines}>
                 <View style={styles.titleRow}>
                     <View style={styles.titles}>

@@ -5,11 +5,9 @@ import { showToast } from "../feedback/toastStore.js";
 export const useCallPhone = () => {
     const { links } = useDevice();
     return number =>
-        links
-            .callPhone(number)
-            .catch(() =>
-                showToast(`This device cannot make calls. The number is ${number}.`, {
-                    tone: "error",
-                }),
-            );
+        links.callPhone(number).catch(() =>
+            showToast(`This device cannot make calls. The number is ${number}.`, {
+                tone: "error",
+            }),
+        );
 };

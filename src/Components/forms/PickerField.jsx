@@ -13,6 +13,7 @@ const PickerField = ({
     placeholder = clearLabel ?? "Choose",
     emptyMessage,
     icon,
+    compact,
     disabled,
     error,
     hint,
@@ -27,6 +28,7 @@ const PickerField = ({
                 text={options.find(option => option.value === value)?.label}
                 placeholder={placeholder}
                 icon={icon}
+                compact={compact}
                 invalid={Boolean(error)}
                 disabled={disabled}
                 onPress={() => setIsOpen(true)}

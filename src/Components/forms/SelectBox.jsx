@@ -7,20 +7,23 @@ import IconButton from "../controls/IconButton.jsx";
 import Touchable from "../controls/Touchable.jsx";
 import { fieldStyles } from "./fieldStyles.js";
 
-/** A button that looks like a text field and shows the current choice. */
+/** A button that looks like a text field and shows the current choice. `compact` suits a filter. */
 const SelectBox = ({
     label,
     text,
     placeholder,
     icon,
     chevron = true,
+    compact,
     invalid,
     disabled,
     onPress,
     onClear,
     style,
 }) => (
-    <View style={[fieldStyles.box, invalid && fieldStyles.invalid, style]}>
+    <View
+        style={[fieldStyles.box, compact && styles.compact, invalid && fieldStyles.invalid, style]}
+    >
         <Touchable
             aria-label={`${label}: ${text ?? placeholder}`}
             disabled={disabled}
@@ -30,9 +33,9 @@ const SelectBox = ({
             {icon ? <Icon icon={icon} color={colors.brandText} /> : null}
             <AppText
                 flex
-                variant="bodyLarge"
+                variant={compact ? "body" : "bodyLarge"}
                 color={text ? "text" : "placeholder"}
-                numberOfLines={2}
+                numberOfLines={compact ? 1 : 2}
             >
                 {text ?? placeholder}
             </AppText>
@@ -45,6 +48,7 @@ const SelectBox = ({
 export default SelectBox;
 
 const styles = StyleSheet.create({
+    compact: { borderColor: colors.border },
     button: {
         flex: 1,
         flexDirection: "row",

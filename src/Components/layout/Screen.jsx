@@ -4,7 +4,7 @@ import { SafeAreaView } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "../../Config/theme.js";
 import { useAsyncAction } from "../controls/useAsyncAction.js";
 import KeyboardScrollView, { FooterHeightContext } from "./KeyboardScrollView.jsx";
-import OfflineStrip from "./OfflineStrip.jsx";
+import ConnectionStrip from "./ConnectionStrip.jsx";
 import ScreenFooter from "./ScreenFooter.jsx";
 import ScreenHeader from "./ScreenHeader.jsx";
 import Toolbar from "./Toolbar.jsx";
@@ -29,7 +29,7 @@ const Screen = ({
     return (
         <View role="main" style={styles.screen}>
             <ScreenHeader {...headerProps} />
-            {showOfflineStrip && <OfflineStrip />}
+            {showOfflineStrip && <ConnectionStrip />}
             <SafeAreaView edges={footer ? SIDE_EDGES : SIDE_AND_BOTTOM_EDGES} style={styles.fill}>
                 {toolbar ? <Toolbar style={styles.column}>{toolbar}</Toolbar> : null}
                 <FooterHeightContext.Provider value={footer ? footerHeight : 0}>

@@ -1,6 +1,6 @@
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
-import { ArrowLeft, Menu } from "react-native-feather";
+import { ArrowLeft, Menu, X } from "react-native-feather";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { colors, sizes, spacing } from "../../Config/theme.js";
 import AppText from "../content/AppText.jsx";
@@ -9,7 +9,7 @@ import { useIsWideWindow } from "./useIsWideWindow.js";
 
 const MAX_FONT_SCALE = 1.4;
 
-const ScreenHeader = ({ title, subtitle, menu, onBack, actions }) => {
+const ScreenHeader = ({ title, subtitle, menu, close, onBack, actions }) => {
     const navigation = useNavigation();
     const isWideWindow = useIsWideWindow();
     const openDrawer = () => navigation.dispatch(DrawerActions.openDrawer());
@@ -23,8 +23,8 @@ const ScreenHeader = ({ title, subtitle, menu, onBack, actions }) => {
                 ) : null}
                 {menu ? null : (
                     <HeaderButton
-                        icon={ArrowLeft}
-                        label="Back"
+                        icon={close ? X : ArrowLeft}
+                        label={close ? "Close" : "Back"}
                         onPress={onBack ?? navigation.goBack}
                     />
                 )}

@@ -9,6 +9,7 @@ const DateRangeButton = ({ range, onChange, style }) => {
     return (
         <>
             <SelectBox
+                compact
                 label="Dates"
                 icon={Calendar}
                 text={describeRange(range)}
