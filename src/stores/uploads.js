@@ -6,14 +6,14 @@ import { useDraftView, useRecords, useWorkspace } from "./syncContext.js";
 export const useUploadCounts = () => useDraftView(countUploads);
 
 export const useUploads = () => {
-    const { queue, recordStore, failedUploads } = useWorkspace();
+    const { queue, recordStore } = useWorkspace();
     const records = useRecords();
     const queueState = useStore(queue.store);
     return {
         items: useMemo(() => listUploadItems(records, queueState), [records, queueState]),
-        isSending: Boolean(queueState.recordTaskId || queueState.photoTaskId),
         unreadableCount: useStore(recordStore.store, state => state.unreadableCount),
         sendNow: queue.sendNow,
-        ...failedUploads,
     };
 };
+
+export const useFailedUploadActions = () => useWorkspace().failedUploads;

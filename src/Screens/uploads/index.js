@@ -1,1 +1,3 @@
-export default [];
+import Uploads from "./Uploads.jsx";
+
+export default [{ name: "Uploads", component: Uploads }];

@@ -1,0 +1,75 @@
+import { useNavigation } from "@react-navigation/native";
+import { Button, ButtonRow, confirmAction } from "../../Components/index.js";
+import { useFailedUploadActions } from "../../stores/uploads.js";
+
+const DISCARD_RECORD_QUESTION = {
+    title: "Discard this work?",
+    message: "It has not reached the server. Discarding deletes it from this phone for good.",
+    confirmLabel: "Discard for good",
+    destructive: true,
+};
+const DISCARD_PHOTOS_QUESTION = {
+    title: "Stop trying?",
+    message: "The record stays on the server. Your supervisor will see which photos never arrived.",
+    confirmLabel: "Stop trying",
+    destructive: true,
+};
+const SEPARATE_AUDIT_QUESTION = {
+    title: "Send as a separate audit?",
+    message:
+        "The server already has this audit with other answers. Sending yours as well makes two audits of this visit.",
+    confirmLabel: "Send as well",
+};
+
+const runIfConfirmed = async (question, action) => {
+    if (await confirmAction(question)) {
+        await action();
+    }
+};
+
+const FailureActions = ({ upload }) => {
+    const navigation = useNavigation();
+    const { retryUpload, discardUpload, resendAsNewAudit } = useFailedUploadActions();
+    const { key, id, state, draft, isConflict, isEdited } = upload;
+    const isRecordFailed = state === "failed";
+    const discardQuestion = isRecordFailed ? DISCARD_RECORD_QUESTION : DISCARD_PHOTOS_QUESTION;
+
+    return (
+        <ButtonRow>
+            {draft && (
+                <Button
+                    compact
+                    variant="secondary"
+                    label="Edit"
+                    onPress={() => navigation.navigate("AuditWizard", { auditId: id })}
+                />
+            )}
+            {!isEdited && !isConflict && (
+                <Button
+                    compact
+                    variant="secondary"
+                    label="Send again"
+                    onPress={() => retryUpload(key)}
+                />
+            )}
+            {!isEdited && isConflict && (
+                <Button
+                    compact
+                    variant="secondary"
+                    label="Send separately"
+                    onPress={() =>
+                        runIfConfirmed(SEPARATE_AUDIT_QUESTION, () => resendAsNewAudit(key))
+                    }
+                />
+            )}
+            <Button
+                compact
+                variant="dangerSoft"
+                label={isRecordFailed ? "Discard" : "Dismiss"}
+                onPress={() => runIfConfirmed(discardQuestion, () => discardUpload(key))}
+            />
+        </ButtonRow>
+    );
+};
+
+export default FailureActions;
