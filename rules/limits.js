@@ -27,3 +27,4 @@ export const MAX_CLOCK_SKEW_MS = 10 * 60_000;
 export const MAX_IMPORT_BYTES = 20 * MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const MAX_IMPORT_UNPACKED_BYTES = 100 * MEGABYTE;
+export const MAX_SHEET_ROW_COUNT = 1_048_576;

@@ -1,0 +1,83 @@
+import { isUtf8 } from "node:buffer";
+import { CsvError, parse } from "csv-parse/sync";
+import iconv from "iconv-lite";
+import { MAX_IMPORT_ROW_COUNT, MAX_SHEET_ROW_COUNT } from "../../rules/limits.js";
+import { ApiError } from "../errors.js";
+import { removeFormulaGuard } from "../exports/csvText.js";
+import { findHeader, HEADER_SEARCH_ROW_COUNT } from "./findHeader.js";
+import { createFormatError, createRowLimitError } from "./importErrors.js";
+
+const DELIMITERS = [",", ";", "\t", "|"];
+const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(\r\n|\n|\r)/i;
+const MAX_ROW_LENGTH = 64 * 1024;
+
+const decodeText = (bytes, encoding) => {
+    if (/^utf.?8$/i.test(encoding) && !isUtf8(bytes)) {
+        throw new ApiError(
+            "encoding",
+            'The text in this file is not UTF-8. Choose its encoding, or save it as "CSV UTF-8".',
+        );
+    }
+    return iconv.decode(bytes, encoding);
+};
+
+const parseRows = (text, parserOptions) => {
+    const rows = [];
+    let rowNumber = 0;
+    const addRow = record => {
+        rowNumber += 1;
+        const cells = record.map(cell => removeFormulaGuard(cell.trim()));
+        if (cells.some(Boolean)) {
+            rows.push({ rowNumber, cells });
+        }
+        if (
+            rows.length > MAX_IMPORT_ROW_COUNT + HEADER_SEARCH_ROW_COUNT ||
+            rowNumber > MAX_SHEET_ROW_COUNT
+        ) {
+            throw createRowLimitError();
+        }
+        return null;
+    };
+    try {
+        parse(text, {
+            record_delimiter: ["\r\n", "\n", "\r"],
+            relax_column_count: true,
+            relax_quotes: true,
+            max_record_size: MAX_ROW_LENGTH,
+            on_record: addRow,
+            ...parserOptions,
+        });
+    } catch (error) {
+        if (error instanceof CsvError) {
+            throw new ApiError(
+                "format",
+                `Row ${rowNumber + 1} has a quotation mark that is not closed, or is too long.`,
+            );
+        }
+        throw error;
+    }
+    return rows;
+};
+
+/** Returns the delimiter under which the top of `text` has the most recognisable header. */
+const findDelimiter = (text, options) => {
+    const sample = text.trimStart().slice(0, MAX_ROW_LENGTH / 8);
+    const tables = DELIMITERS.map(delimiter => ({
+        delimiter,
+        rows: parseRows(sample, { delimiter, quote: false }),
+    }));
+    return findHeader(tables, options)?.table.delimiter;
+};
+
+/** Returns one table of non-empty `{rowNumber, cells}` rows. */
+export const readCsv = (bytes, options) => {
+    const decodedText = decodeText(bytes, options.encoding);
+    if (decodedText.includes("\0")) {
+        throw createFormatError();
+    }
+    // A spreadsheet hides the sep= line, so it has no row number.
+    const separatorLine = SEPARATOR_LINE_PATTERN.exec(decodedText);
+    const text = decodedText.slice(separatorLine?.[0].length ?? 0);
+    const delimiter = separatorLine?.[1] ?? findDelimiter(text, options);
+    return { sheetName: null, delimiter, rows: parseRows(text, { delimiter }) };
+};
