@@ -1,1 +1,3 @@
-export default [];
+import Import from "./Import.jsx";
+
+export default [{ name: "Import", component: Import, supervisorOnly: true }];
