@@ -7,12 +7,20 @@ const OFFLINE_MESSAGES = {
 
 /** The one error type of the data layer. `status` is 0 when the API sent no response. */
 export class ApiError extends Error {
-    constructor({ code, message = OFFLINE_MESSAGES[code], status = 0, fields = {}, cause }) {
+    constructor({
+        code,
+        message = OFFLINE_MESSAGES[code],
+        status = 0,
+        fields = {},
+        details,
+        cause,
+    }) {
         super(message, { cause });
         this.name = "ApiError";
         this.code = code;
         this.status = status;
         this.fields = fields;
+        this.details = details;
         this.isOffline = code in OFFLINE_MESSAGES;
     }
 }
