@@ -1,1 +1,3 @@
-export default [];
+import AuditWizard from "./AuditWizard.jsx";
+
+export default [{ name: "AuditWizard", component: AuditWizard }];

@@ -1,0 +1,53 @@
+import { MapPin } from "react-native-feather";
+import { describeCoordinates, describeDistance, getDistanceMeters } from "../../../rules/geo.js";
+import { updateRecord } from "../../Api/territory.js";
+import { Button, confirmAction, showToast } from "../../Components/index.js";
+import { useList, useRefreshLists } from "../../stores/lists.js";
+import { useApi } from "../../stores/session.js";
+
+const describeAdoption = (audit, distanceMeters) =>
+    [
+        distanceMeters === null
+            ? `${audit.outletName} gets its pin at ${describeCoordinates(audit)}.`
+            : `The pin of ${audit.outletName} moves ${describeDistance(distanceMeters)}, to ${describeCoordinates(audit)}.`,
+        audit.mocked && "This position came from an app on the phone, not from GPS.",
+        "Past audits keep their flags.",
+    ]
+        .filter(Boolean)
+        .join(" ");
+
+/** Lets a supervisor set the outlet's position to the fix of `audit`. */
+const AdoptPinButton = ({ audit }) => {
+    const api = useApi();
+    const refreshLists = useRefreshLists();
+    const outlet = useList("outlets").byId.get(audit.outletId);
+    const distanceMeters = getDistanceMeters(audit, outlet);
+    if (!outlet || distanceMeters === 0) {
+        return null;
+    }
+
+    const adoptFix = async () => {
+        const isConfirmed = await confirmAction({
+            title: "Use this position as the outlet's pin?",
+            message: describeAdoption(audit, distanceMeters),
+            confirmLabel: "Set pin",
+        });
+        if (isConfirmed) {
+            await updateRecord(api, "outlets", outlet.id, { lat: audit.lat, lng: audit.lng });
+            await refreshLists();
+            showToast("Outlet pin updated");
+        }
+    };
+
+    return (
+        <Button
+            compact
+            variant="secondary"
+            icon={MapPin}
+            label="Use as outlet's pin"
+            onPress={adoptFix}
+        />
+    );
+};
+
+export default AdoptPinButton;

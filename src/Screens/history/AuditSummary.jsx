@@ -1,0 +1,94 @@
+import { Image } from "react-native-feather";
+import { isSupervisor } from "../../../rules/accounts.js";
+import { AUDIT_STATUS_LABELS } from "../../../rules/audit.js";
+import { describeTimestamp, getCaptureDate, getCaptureTime } from "../../../rules/dates.js";
+import { describeCoordinates, describeDistance, hasPosition } from "../../../rules/geo.js";
+import { describeCount } from "../../../rules/numbers.js";
+import {
+    AppText,
+    Card,
+    Column,
+    Divider,
+    FlagNotices,
+    Notice,
+    Pill,
+    Row,
+    ValueRow,
+} from "../../Components/index.js";
+import { useUser } from "../../stores/session.js";
+import AdoptPinButton from "./AdoptPinButton.jsx";
+import { AUDIT_STATUS_TONES } from "./auditStatus.js";
+import { listLabelledPhotos } from "./sections/sectionItems.js";
+
+const describeVisitTime = ({ startedAt, submittedAt }) => {
+    const isSameDate = getCaptureDate(startedAt) === getCaptureDate(submittedAt);
+    return `${describeTimestamp(startedAt)} to ${isSameDate ? getCaptureTime(submittedAt) : describeTimestamp(submittedAt)}`;
+};
+
+const MissingPhotoNotice = ({ audit }) => {
+    const labels = listLabelledPhotos(audit)
+        .filter(photo => !photo.uploaded)
+        .map(photo => photo.label);
+    if (labels.length === 0) {
+        return null;
+    }
+    return (
+        <Notice
+            tone="warning"
+            icon={Image}
+            title={`${describeCount(labels.length, "photo has", "photos have")} not reached the server`}
+        >
+            {labels.map((label, index) => (
+                <AppText key={index}>{label}</AppText>
+            ))}
+        </Notice>
+    );
+};
+
+const AuditSummary = ({ audit }) => {
+    const user = useUser();
+    const hasFix = hasPosition(audit);
+
+    return (
+        <>
+            <Card>
+                <Column gap="xs">
+                    <AppText heading variant="title">
+                        {audit.outletName}
+                    </AppText>
+                    <Row wrap justify="space-between">
+                        <AppText color="textSecondary">{describeVisitTime(audit)}</AppText>
+                        <Pill
+                            label={AUDIT_STATUS_LABELS[audit.status]}
+                            tone={AUDIT_STATUS_TONES[audit.status]}
+                        />
+                    </Row>
+                </Column>
+                <Divider />
+                <ValueRow label="Audited by" value={audit.userName} />
+                {audit.distributorName ? (
+                    <ValueRow label="Distributor" value={audit.distributorName} />
+                ) : null}
+                <ValueRow label="Position" value={hasFix ? describeCoordinates(audit) : null} />
+                {typeof audit.distanceM === "number" && (
+                    <ValueRow label="From the outlet" value={describeDistance(audit.distanceM)} />
+                )}
+                {isSupervisor(user) && hasFix && <AdoptPinButton audit={audit} />}
+            </Card>
+            {audit.status === "queued" && (
+                <Notice
+                    title="Saved on this phone"
+                    message="It is sent by itself when the server can be reached."
+                />
+            )}
+            {audit.status === "failed" && (
+                <Notice tone="error" title="Not accepted" message={audit.error?.message} />
+            )}
+            {/* MissingPhotoNotice replaces the photosPending flag, and names the photos. */}
+            <FlagNotices flags={audit.flags.filter(flag => flag !== "photosPending")} />
+            <MissingPhotoNotice audit={audit} />
+        </>
+    );
+};
+
+export default AuditSummary;

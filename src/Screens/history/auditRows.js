@@ -1,0 +1,56 @@
+import { buildSearchText, foldText } from "../../../rules/text.js";
+
+const ID_FILTER_NAMES = ["userId", "outletId", "distributorId"];
+
+const searchTextsByRow = new WeakMap();
+
+const getSearchText = row => {
+    if (!searchTextsByRow.has(row)) {
+        searchTextsByRow.set(
+            row,
+            buildSearchText(
+                row.outletName,
+                row.outletCode,
+                row.distributorName,
+                row.distributorCode,
+            ),
+        );
+    }
+    return searchTextsByRow.get(row);
+};
+
+/** Applies the filters of GET /audits to `rows` that are already on the phone. */
+export const filterAuditRows = (rows, filters) => {
+    const query = foldText(filters.q ?? "");
+    return rows.filter(
+        row =>
+            (!filters.from || row.date >= filters.from) &&
+            (!filters.to || row.date <= filters.to) &&
+            ID_FILTER_NAMES.every(name => !filters[name] || row[name] === filters[name]) &&
+            (query === "" || getSearchText(row).includes(query)),
+    );
+};
+
+export const isStartedBefore = (audit, otherAudit) =>
+    Date.parse(audit.startedAt) < Date.parse(otherAudit.startedAt);
+
+/** An unsent local audit has the latest state and content; once submitted, the server's copy has. */
+export const selectCurrentCopy = (localAudit, serverAudit) =>
+    localAudit && localAudit.status !== "submitted"
+        ? localAudit
+        : (serverAudit ?? localAudit ?? undefined);
+
+/** Returns one row per audit, newest first. Server rows keep the order of their pages. */
+export const mergeAuditRows = (localRows, serverRows) => {
+    const rows = [...serverRows];
+    for (const localRow of localRows) {
+        const matchIndex = rows.findIndex(row => row.id === localRow.id);
+        if (matchIndex === -1) {
+            const olderIndex = rows.findIndex(row => isStartedBefore(row, localRow));
+            rows.splice(olderIndex === -1 ? rows.length : olderIndex, 0, localRow);
+        } else {
+            rows[matchIndex] = selectCurrentCopy(localRow, rows[matchIndex]);
+        }
+    }
+    return rows;
+};

@@ -1,0 +1,6 @@
+export const AUDIT_STATUS_TONES = {
+    draft: "neutral",
+    queued: "warning",
+    submitted: "success",
+    failed: "error",
+};
