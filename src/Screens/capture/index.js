@@ -1,1 +1,7 @@
-export default [];
+import AttendanceCapture from "./AttendanceCapture.jsx";
+import MissedVisit from "./MissedVisit.jsx";
+
+export default [
+    { name: "AttendanceCapture", component: AttendanceCapture },
+    { name: "MissedVisit", component: MissedVisit },
+];

@@ -1,1 +1,3 @@
-export default [];
+import Dashboard from "./Dashboard.jsx";
+
+export default [{ name: "Dashboard", component: Dashboard }];

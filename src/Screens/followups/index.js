@@ -1,1 +1,3 @@
-export default [];
+import FollowUps from "./FollowUps.jsx";
+
+export default [{ name: "FollowUps", component: FollowUps }];

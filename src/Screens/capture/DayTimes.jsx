@@ -1,0 +1,42 @@
+import { StyleSheet } from "react-native";
+import { getMinutesWorked } from "../../../rules/attendance.js";
+import { describeDuration, getCaptureTime, toCaptureTimestamp } from "../../../rules/dates.js";
+import { AppText, Column, Row } from "../../Components/index.js";
+import { colors, radii, spacing } from "../../Config/theme.js";
+import { useNow } from "../../stores/today.js";
+
+const TimeValue = ({ label, value }) => (
+    <Column gap="none">
+        <AppText variant="caption" color="textSecondary">
+            {label}
+        </AppText>
+        <AppText variant="heading">{value}</AppText>
+    </Column>
+);
+
+const DayTimes = ({ day: { checkInAt, checkOutAt } }) => {
+    const now = toCaptureTimestamp(useNow());
+    const minuteCount = getMinutesWorked({ checkInAt, checkOutAt: checkOutAt ?? now });
+
+    return (
+        <Row wrap justify="space-between" style={styles.strip}>
+            <TimeValue label="Check-in" value={getCaptureTime(checkInAt)} />
+            <TimeValue label="Check-out" value={checkOutAt ? getCaptureTime(checkOutAt) : "—"} />
+            <TimeValue
+                label="Worked"
+                value={minuteCount === null ? "—" : describeDuration(minuteCount)}
+            />
+        </Row>
+    );
+};
+
+export default DayTimes;
+
+const styles = StyleSheet.create({
+    strip: {
+        paddingHorizontal: spacing.ms,
+        paddingVertical: spacing.sm,
+        borderRadius: radii.field,
+        backgroundColor: colors.background,
+    },
+});

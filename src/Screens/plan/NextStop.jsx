@@ -1,0 +1,45 @@
+import { StyleSheet } from "react-native";
+import { ChevronRight } from "react-native-feather";
+import { AppText, Column, Icon, Notice, Touchable } from "../../Components/index.js";
+import { colors, radii, spacing } from "../../Config/theme.js";
+import StopNumber from "./StopNumber.jsx";
+
+/** A null `stop` means that the plan is finished. */
+const NextStop = ({ stop, onPress }) => {
+    if (!stop) {
+        return <Notice tone="success" message="You have visited every stop on today's plan." />;
+    }
+    const { name, address } = stop.outlet;
+    return (
+        <Touchable aria-label={`Next stop: ${name}`} onPress={onPress} style={styles.panel}>
+            <StopNumber number={stop.number} />
+            <Column gap="none" flex>
+                <AppText variant="captionStrong" color="brandText">
+                    Next stop
+                </AppText>
+                <AppText variant="heading" numberOfLines={2}>
+                    {name}
+                </AppText>
+                {address ? (
+                    <AppText variant="caption" color="textSecondary" numberOfLines={1}>
+                        {address}
+                    </AppText>
+                ) : null}
+            </Column>
+            <Icon icon={ChevronRight} color={colors.brandText} />
+        </Touchable>
+    );
+};
+
+export default NextStop;
+
+const styles = StyleSheet.create({
+    panel: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.ms,
+        padding: spacing.ms,
+        borderRadius: radii.card,
+        backgroundColor: colors.brandTint,
+    },
+});
