@@ -11,6 +11,7 @@ import { applyFontScale } from "./applyFontScale.js";
 
 // The dev panel and the test harness control the stand-ins through this object.
 window.simulator = { device: browserDevice, activityStore, changeSettings, deliverLink };
+window.parent.dispatchEvent(new Event("applaunch"));
 
 // Only on the first launch: a relaunch must find what the app itself has stored.
 if (launchConfig.session && !sessionStorage.getItem("hasLaunched")) {

@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { createSession } from "../../dev/app/createSession.js";
 import { Phone } from "./browserPhone.js";
 import { startRuntime } from "./browserRuntime.js";
 
@@ -9,18 +10,6 @@ export const TEST_POSITION = { lat: 23.78, lng: 90.41 };
 const TEST_TIME_ZONE = "Asia/Dhaka";
 const SAFE_AREA_INSETS = { top: 24, bottom: 16 };
 const ACTION_TIMEOUT_MS = Number(process.env.ACTION_TIMEOUT_MS ?? 15_000);
-
-const createSession = async (serverUrl, { email, password }) => {
-    const response = await fetch(`${serverUrl}/auth/login`, {
-        method: "POST",
-        headers: { "Content-Type": "application/json" },
-        body: JSON.stringify({ email, password }),
-    });
-    if (!response.ok) {
-        throw new Error(`POST /auth/login for ${email} returned ${response.status}`);
-    }
-    return { serverUrl, ...(await response.json()) };
-};
 
 /** Opens a phone with empty storage. Options that are not named here are device settings. */
 export const createPhone = async (runtime, options) => {
