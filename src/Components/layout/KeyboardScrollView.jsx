@@ -7,7 +7,6 @@ export const FooterHeightContext = createContext(0);
 /** Keeps the focused input, and the error below it, above the keyboard and the screen's footer. */
 const KeyboardScrollView = props => (
     <KeyboardAwareScrollView
-        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         bottomOffset={useContext(FooterHeightContext) + sizes.field}
         {...props}

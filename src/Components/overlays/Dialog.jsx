@@ -17,11 +17,7 @@ const Dialog = ({ title, icon, onClose, footer, children }) => {
                         {title}
                     </AppText>
                 </Row>
-                <ScrollView
-                    tabIndex={0}
-                    keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={styles.body}
-                >
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
                     {children}
                 </ScrollView>
                 {footer ? <View style={styles.footer}>{footer}</View> : null}

@@ -25,7 +25,6 @@ const Sheet = ({ title, onClose, footer, scroll = true, contentStyle, children }
                 </Row>
                 {scroll ? (
                     <ScrollView
-                        tabIndex={0}
                         keyboardShouldPersistTaps="handled"
                         contentContainerStyle={[styles.body, contentStyle]}
                     >

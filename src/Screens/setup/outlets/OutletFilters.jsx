@@ -1,0 +1,47 @@
+import { useMemo } from "react";
+import { PickerField, Grid } from "../../../Components/index.js";
+import DistributorPicker from "../records/DistributorPicker.jsx";
+import { UNASSIGNED_LABEL, useAssigneeOptions } from "./useAssigneeOptions.js";
+
+const UNASSIGNED = "unassigned";
+
+export const NO_FILTERS = { assignee: null, distributorId: null };
+
+export const filterOutlets = (outlets, { assignee, distributorId }) =>
+    outlets.filter(
+        outlet =>
+            (assignee === null || assignee === (outlet.assignedUserId ?? UNASSIGNED)) &&
+            (distributorId === null || distributorId === outlet.distributorId),
+    );
+
+const OutletFilters = ({ filters, onChange }) => {
+    const userOptions = useAssigneeOptions();
+    const assigneeOptions = useMemo(
+        () => [{ value: UNASSIGNED, label: UNASSIGNED_LABEL }, ...userOptions],
+        [userOptions],
+    );
+
+    return (
+        <Grid minItemWidth={130} maxColumnCount={2}>
+            <PickerField
+                compact
+                hideLabel
+                label="Rep"
+                clearLabel="All reps"
+                options={assigneeOptions}
+                value={filters.assignee}
+                onChange={assignee => onChange({ ...filters, assignee })}
+            />
+            <DistributorPicker
+                compact
+                hideLabel
+                label="Distributor"
+                clearLabel="All distributors"
+                value={filters.distributorId}
+                onChange={distributorId => onChange({ ...filters, distributorId })}
+            />
+        </Grid>
+    );
+};
+
+export default OutletFilters;
