@@ -1,1 +1,3 @@
-export default [];
+import Team from "./Team.jsx";
+
+export default [{ name: "Team", component: Team, supervisorOnly: true }];

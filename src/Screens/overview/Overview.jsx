@@ -1,0 +1,68 @@
+import { useState } from "react";
+import { getOverview } from "../../Api/reports.js";
+import {
+    Column,
+    DateRangeButton,
+    getRecentRange,
+    Grid,
+    QueryState,
+    RefreshErrorNotice,
+    Screen,
+} from "../../Components/index.js";
+import { useApi } from "../../stores/session.js";
+import { useStoredQuery } from "../../stores/storedQuery.js";
+import { useToday } from "../../stores/today.js";
+import ListPicker from "./ListPicker.jsx";
+import OverviewFigures from "./OverviewFigures.jsx";
+import OverviewSections from "./OverviewSections.jsx";
+
+const DEFAULT_DAY_COUNT = 30;
+
+const Overview = () => {
+    const api = useApi();
+    const today = useToday();
+    const [filters, setFilters] = useState(() => getRecentRange(today, DEFAULT_DAY_COUNT));
+    const updateFilters = changes => setFilters({ ...filters, ...changes });
+    const query = useStoredQuery({
+        queryKey: ["overview", filters],
+        queryFn: ({ signal }) => getOverview(api, filters, { signal }),
+    });
+
+    return (
+        <Screen wide title="Overview" onRefresh={query.refetch}>
+            <Column>
+                <DateRangeButton
+                    range={{ from: filters.from, to: filters.to }}
+                    onChange={updateFilters}
+                />
+                <Grid maxColumnCount={2}>
+                    <ListPicker
+                        listName="users"
+                        label="Rep"
+                        clearLabel="All reps"
+                        value={filters.userId}
+                        onChange={user => updateFilters({ userId: user?.id })}
+                    />
+                    <ListPicker
+                        listName="distributors"
+                        label="Distributor"
+                        clearLabel="All distributors"
+                        value={filters.distributorId}
+                        onChange={distributor => updateFilters({ distributorId: distributor?.id })}
+                    />
+                </Grid>
+            </Column>
+            <QueryState query={query}>
+                {overview => (
+                    <>
+                        <RefreshErrorNotice query={query} />
+                        <OverviewFigures overview={overview} filters={filters} />
+                        <OverviewSections overview={overview} filters={filters} />
+                    </>
+                )}
+            </QueryState>
+        </Screen>
+    );
+};
+
+export default Overview;
