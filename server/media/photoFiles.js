@@ -60,10 +60,8 @@ export const writePhotoFiles = async (
     { orgId, bytes, contentHash = getContentHash(bytes) },
 ) => {
     const thumbnail = await createThumbnail(bytes);
-    await Promise.all([
-        mediaStore.writeFile(getFileName({ orgId, contentHash }), bytes),
-        mediaStore.writeFile(getFileName({ orgId, contentHash, isThumbnail: true }), thumbnail),
-    ]);
+    await mediaStore.writeFile(getFileName({ orgId, contentHash }), bytes);
+    await mediaStore.writeFile(getFileName({ orgId, contentHash, isThumbnail: true }), thumbnail);
     return contentHash;
 };
 

@@ -35,7 +35,7 @@ const insertAudit = (database, audit, upload) => {
         getShelfShare(audit.shelfOurFacings, audit.shelfTotalFacings),
         Number(audit.shelfCompliant),
         audit.rating,
-        audit.comment,
+        audit.comment.toWellFormed(),
     );
     getStatement(database, INSERT_LINES).run(auditPk, lines);
     audit.photos.forEach(({ key }, index) => {

@@ -1,4 +1,5 @@
-const BATCH_SIZE = 250;
+// Small enough that one batch blocks the event loop for about two milliseconds.
+const BATCH_SIZE = 64;
 
 /**
  * Yields the rows of a keyset-paged query in arrays. No statement stays open between batches, so

@@ -1,6 +1,6 @@
 import { ApiError } from "../errors.js";
 
-// SQLite stores UTF-8, in which an unpaired surrogate cannot be written.
+// UTF-8 cannot hold an unpaired surrogate, so free text is stored after toWellFormed().
 const serialize = body =>
     JSON.stringify(body, (_key, value) =>
         typeof value === "string" ? value.toWellFormed() : value,

@@ -82,7 +82,7 @@ export const insertFollowUp = (database, auditPk, { dueDate, task }) =>
         database,
         `INSERT INTO follow_ups (audit_pk, org_pk, user_pk, outlet_pk, distributor_pk, due_date, task)
          SELECT pk, org_pk, user_pk, outlet_pk, distributor_pk, ?, ? FROM audits WHERE pk = ?`,
-    ).run(dueDate, task, auditPk);
+    ).run(dueDate, task.toWellFormed(), auditPk);
 
 /** `id` is the id of the follow-up's audit. Returns the updated item. */
 export const setFollowUpDone = (database, { id, done }, { user }) => {

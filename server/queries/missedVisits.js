@@ -64,6 +64,6 @@ export const storeMissedVisit = (database, visit, upload) => {
         database,
         `INSERT INTO missed_visits (${VISIT_INSERT_COLUMNS}, reason, note, photo_key)
          VALUES (${VISIT_INSERT_PARAMETERS}, ?, ?, ?)`,
-    ).run(values, reason, note, photoKey);
+    ).run(values, reason, note.toWellFormed(), photoKey);
     return { created: true };
 };

@@ -1,12 +1,18 @@
 import { Router } from "express";
 import { z } from "zod";
 import { photoKeyField } from "../../rules/fields.js";
+import { MAX_PHOTO_BYTES } from "../../rules/limits.js";
 import { createFieldError, createMissingError } from "../errors.js";
-import { parsePhotoForm } from "../media/parsePhotoForm.js";
 import { getContentHash, readPhotoFile, writePhotoFiles } from "../media/photoFiles.js";
+import { createFileFormParser } from "../middleware/parseFileForm.js";
 import { checkPhotoUpload, findVisiblePhoto, storePhoto } from "../queries/photos.js";
 import { parseInput } from "../validation.js";
 import { describeUpload } from "./recordUploads.js";
+
+const parsePhotoForm = createFileFormParser({
+    maxFileBytes: MAX_PHOTO_BYTES,
+    limitMessage: `A photo can be at most ${MAX_PHOTO_BYTES / 2 ** 20} MB.`,
+});
 
 const photoFormSchema = z.object({ key: photoKeyField });
 const photoQuerySchema = z.object({ size: z.literal("thumb", "Use size=thumb.").optional() });
