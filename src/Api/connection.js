@@ -3,6 +3,8 @@ import { API_MARKER_HEADER, CLIENT_TIME_HEADER, SERVER_TIME_HEADER } from "../..
 import { ApiError } from "./ApiError.js";
 
 const JSON_TIMEOUT_MS = 30_000;
+// Lets a large audit through on a link as slow as 8 kbit/s.
+const TIMEOUT_MS_PER_CHARACTER = 1;
 export const BULK_TIMEOUT_MS = 180_000;
 const BODYLESS_STATUSES = [204, 304];
 
@@ -16,10 +18,14 @@ const encodeBody = body => {
     if (body instanceof FormData) {
         return { body, timeoutMs: BULK_TIMEOUT_MS };
     }
+    if (body === undefined) {
+        return { timeoutMs: JSON_TIMEOUT_MS };
+    }
+    const text = JSON.stringify(body);
     return {
-        body: JSON.stringify(body),
-        headers: body === undefined ? {} : { "Content-Type": "application/json" },
-        timeoutMs: JSON_TIMEOUT_MS,
+        body: text,
+        headers: { "Content-Type": "application/json" },
+        timeoutMs: JSON_TIMEOUT_MS + text.length * TIMEOUT_MS_PER_CHARACTER,
     };
 };
 

@@ -1,19 +1,17 @@
 import { ApiError } from "./ApiError.js";
 
-const RECORD_TIMEOUT_MS = 60_000;
-
-const createPostSender = path => (api, record, options) => api.post(path, record.body, options);
+const createPostSender = path => (api, record) => api.post(path, record.body);
 
 const RECORD_SENDERS = {
     attendance: createPostSender("/attendance"),
     audit: createPostSender("/audits"),
     missedVisit: createPostSender("/missed-visits"),
-    followUp: (api, { id, body }, options) => api.patch(`/followups/${id}`, body, options),
+    followUp: (api, { id, body }) => api.patch(`/followups/${id}`, body),
 };
 
 /** Resolves with the stored row, and only when the response names `record.id`. */
 export const uploadRecord = async (api, record) => {
-    const row = await RECORD_SENDERS[record.type](api, record, { timeoutMs: RECORD_TIMEOUT_MS });
+    const row = await RECORD_SENDERS[record.type](api, record);
     if (row?.id !== record.id) {
         throw new ApiError({ code: "foreignReply" });
     }

@@ -139,10 +139,12 @@ export const createSessionManager = ({ device, defaultServerUrl = "", transport,
         restoreSession();
         const unsubscribe = device.network.subscribe(isOnline => {
             // The device's report is only a hint: the request decides whether the app is online.
-            if (isOnline !== wasOnline) {
-                wasOnline = isOnline;
-                getOpenWorkspace()?.refreshAll();
+            const workspace = getOpenWorkspace();
+            const isRetryDue = isOnline && !workspace?.connectionStore.getState().isOnline;
+            if (isOnline !== wasOnline || isRetryDue) {
+                workspace?.refreshAll();
             }
+            wasOnline = isOnline;
         });
         return () => {
             unsubscribe();

@@ -19,10 +19,10 @@ const settleRequest = request =>
 const sendRecord = async ({ api, recordStore }, record) => {
     const sentRevision = record.revision;
     const { result: serverRow, error } = await settleRequest(uploadRecord(api, record));
-    await recordStore.updateRecord(record.key, current =>
-        error
-            ? markRejected(current, { sentRevision, error })
-            : markAccepted(current, { sentRevision, serverRow }),
+    const markSettled = error ? markRejected : markAccepted;
+    await recordStore.updateRecord(
+        record.key,
+        current => current && markSettled(current, { sentRevision, serverRow, error }),
     );
 };
 
