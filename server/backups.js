@@ -51,13 +51,17 @@ const copyMediaDirectory = async (sourceDirectory, targetDirectory) => {
     await syncToDisk(targetDirectory);
 };
 
-/** Runs `build(partialPath)`, then renames the result, so `targetPath` is complete or absent. */
-const createAtomically = async (targetPath, build) => {
+const assertPathUnused = targetPath => {
     if (existsSync(targetPath)) {
         throw new Error(
             `${targetPath} already exists and was not modified. Use another directory.`,
         );
     }
+};
+
+/** Runs `build(partialPath)`, then renames the result, so `targetPath` is complete or absent. */
+const createAtomically = async (targetPath, build) => {
+    assertPathUnused(targetPath);
     const partialPath = `${targetPath}.partial-${process.pid}`;
     try {
         await build(partialPath);
@@ -94,7 +98,10 @@ export const createBackup = async ({ dataDirectory, backupDirectory }) => {
 /** Refuses a `dataDirectory` that holds a database, and a damaged or newer backup. */
 export const restoreBackup = async ({ dataDirectory, backupDirectory }) => {
     const snapshotPath = getExistingDatabasePath(backupDirectory);
-    await createAtomically(getDatabasePath(dataDirectory), async partialPath => {
+    const databasePath = getDatabasePath(dataDirectory);
+    // SQLite would replay another database's write-ahead log into the restored file.
+    assertPathUnused(`${databasePath}-wal`);
+    await createAtomically(databasePath, async partialPath => {
         createDataDirectory(dataDirectory);
         await copyFile(snapshotPath, partialPath);
         // The copy inherits the mode of the backup, which may be read-only.

@@ -19,12 +19,13 @@ const STATUS_BY_CODE = {
 
 /** An error response. `message` and the values of `fields` are shown to the user. */
 export class ApiError extends Error {
-    constructor(code, message, { fields, retryAfterSeconds } = {}) {
+    constructor(code, message, { fields, details, retryAfterSeconds } = {}) {
         super(message);
         this.name = "ApiError";
         this.code = code;
         this.status = STATUS_BY_CODE[code];
         this.fields = fields;
+        this.details = details;
         this.retryAfterSeconds = retryAfterSeconds;
     }
 }

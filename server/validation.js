@@ -6,9 +6,12 @@ import { ApiError, createMissingError } from "./errors.js";
 // Bounds the response to a body with thousands of invalid lines.
 const MAX_REPORTED_FIELD_COUNT = 100;
 
+// Applies only where the schema has no message of its own.
+const PARSE_OPTIONS = { error: () => "This value is not valid." };
+
 /** Returns `input` (a request body or query) as parsed by `schema`, or throws a 4xx ApiError. */
 export const parseInput = (schema, input) => {
-    const { success, data, error } = schema.safeParse(input);
+    const { success, data, error } = schema.safeParse(input, PARSE_OPTIONS);
     if (success) {
         return data;
     }

@@ -1,11 +1,11 @@
 // Plain text only, so a name can never become markup.
+import { getJoinInstructions } from "../../rules/joinLink.js";
 import { INVITATION_LIFETIME_DAYS, RESET_LIFETIME_MINUTES } from "../accounts/codes.js";
 
 const toSingleLine = text => text.replace(/\s+/g, " ");
 
 export const buildInvitationMail = ({ invitee, inviter, code, serverUrl }) => {
     const orgName = toSingleLine(inviter.orgName);
-    const linkParameters = new URLSearchParams({ server: serverUrl, email: invitee.email, code });
     return {
         to: invitee.email,
         subject: `Join ${orgName} on Shelftrail`,
@@ -14,13 +14,7 @@ export const buildInvitationMail = ({ invitee, inviter, code, serverUrl }) => {
             "",
             `${toSingleLine(inviter.name)} has invited you to join ${orgName} on Shelftrail.`,
             "",
-            "Install the app, then open this link on your phone:",
-            `shelftrail://join?${linkParameters}`,
-            "",
-            "Or open the app, choose to join with a code, and enter:",
-            `Server: ${serverUrl}`,
-            `E-mail: ${invitee.email}`,
-            `Code: ${code}`,
+            ...getJoinInstructions({ serverUrl, email: invitee.email, code }),
             "",
             `The code works once, within ${INVITATION_LIFETIME_DAYS} days.`,
         ].join("\n"),

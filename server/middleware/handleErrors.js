@@ -21,7 +21,7 @@ export const handleUnknownRoute = () => {
 };
 
 export const handleError = (error, _request, response, _next) => {
-    const { status, code, message, fields, retryAfterSeconds } = toApiError(error);
+    const { status, code, message, fields, details, retryAfterSeconds } = toApiError(error);
     response.locals.errorCode = code;
     if (status >= 500) {
         response.locals.unexpectedError = error;
@@ -37,5 +37,5 @@ export const handleError = (error, _request, response, _next) => {
     // Replaces the headers that a download route may have set before it failed.
     response.removeHeader("Content-Disposition");
     response.set("Cache-Control", "no-store").type("json");
-    response.status(status).json({ code, message, fields });
+    response.status(status).json({ code, message, fields, details });
 };
