@@ -1,5 +1,5 @@
 import { hasPosition } from "./geo.js";
-import { parseTypedDecimal, toAsciiDigits } from "./numbers.js";
+import { toAsciiDigits } from "./numbers.js";
 
 const AXES = {
     lat: { label: "Latitude", maxDegrees: 90, positive: "N", negative: "S" },
@@ -7,7 +7,8 @@ const AXES = {
 };
 const MAX_COORDINATE_TEXT_LENGTH = 100;
 const NO_POSITION = { lat: null, lng: null };
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?)`;
+// Spreadsheets write a value near the equator or the prime meridian with an exponent.
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?(?:E-\d+)?)`;
 const ANGLE_PATTERN = new RegExp(
     `^([NSEW+-])? ?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)? ?([NSEW])?$`,
 );
@@ -29,7 +30,9 @@ const parseAngle = (text, axis) => {
         return NaN;
     }
     const [, prefix, degreeText, minuteText = "0", secondText = "0", suffix] = match;
-    const [degrees, minutes, seconds] = [degreeText, minuteText, secondText].map(parseTypedDecimal);
+    const [degrees, minutes, seconds] = [degreeText, minuteText, secondText].map(part =>
+        Number(part.replace(",", ".")),
+    );
     const direction = prefix ?? suffix ?? "+";
     const isOnAxis = ["+", "-", axis.positive, axis.negative].includes(direction);
     if ((prefix && suffix) || !isOnAxis || minutes >= 60 || seconds > 60) {
