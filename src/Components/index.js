@@ -45,6 +45,7 @@ export { default as FieldError } from "./forms/FieldError.jsx";
 export { default as FieldFrame } from "./forms/FieldFrame.jsx";
 export { default as FormError } from "./forms/FormError.jsx";
 export { default as PickerField } from "./forms/PickerField.jsx";
+export { default as StoredListPicker } from "./forms/StoredListPicker.jsx";
 export { default as TextField } from "./forms/TextField.jsx";
 export { CODE_INPUT_PROPS, EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from "./forms/inputProps.js";
 export { createSubmitHandler, useSchemaForm } from "./forms/schemaForm.js";

@@ -84,6 +84,7 @@ export const sizes = {
     dialogMaxWidth: 400,
     drawerWidth: 280,
     contentMaxWidth: 720,
+    wideContentMaxWidth: 1200,
     wideWindow: 800,
 };
 

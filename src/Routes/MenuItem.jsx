@@ -3,12 +3,7 @@ import { AppText, IconBadge, Pill, Touchable } from "../Components/index.js";
 import { colors, radii, sizes, spacing, tones } from "../Config/theme.js";
 
 const MenuItem = ({ label, icon, tone, badge, active, onPress }) => (
-    <Touchable
-        aria-label={label}
-        accessibilityHint={badge}
-        onPress={onPress}
-        style={[styles.item, active && styles.active]}
-    >
+    <Touchable onPress={onPress} style={[styles.item, active && styles.active]}>
         <IconBadge icon={icon} tone={tone} size={sizes.iconHero} filled={active} />
         <AppText
             flex

@@ -1,17 +1,9 @@
 import { StyleSheet, Text, View } from "react-native";
 import { fonts, radii, sizes, tones } from "../../Config/theme.js";
+import { getInitials } from "./getInitials.js";
 
 const AVATAR_TONES = ["brand", "indigo", "teal", "violet"];
 const FONT_SIZE_RATIO = 0.38;
-
-const getInitials = name =>
-    name
-        .trim()
-        .split(/\s+/)
-        .slice(0, 2)
-        .map(word => Array.from(word)[0])
-        .join("")
-        .toUpperCase();
 
 const Avatar = ({ name, size = sizes.badge }) => {
     const { color, tint } = tones[AVATAR_TONES[name.length % AVATAR_TONES.length]];

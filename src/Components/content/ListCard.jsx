@@ -9,6 +9,7 @@ import Icon from "./Icon.jsx";
 /** `leading`, `actions` and `footer` render outside the press area, so they may hold controls. */
 const ListCard = ({
     title,
+    titleLineCount = 2,
     subtitle,
     tone = "brand",
     onPress,
@@ -32,7 +33,7 @@ const ListCard = ({
             <View style={styles.lines}>
                 <View style={styles.titleRow}>
                     <View style={styles.titles}>
-                        <AppText variant="bodyStrong" numberOfLines={2}>
+                        <AppText variant="bodyStrong" numberOfLines={titleLineCount}>
                             {title}
                         </AppText>
                         {subtitle ? (

@@ -17,6 +17,7 @@ const Screen = ({
     toolbar,
     footer,
     scroll = true,
+    wide,
     onRefresh,
     scrollRef,
     showOfflineStrip = true,
@@ -25,18 +26,19 @@ const Screen = ({
 }) => {
     const [footerHeight, setFooterHeight] = useState(0);
     const [refresh, isRefreshing] = useAsyncAction(onRefresh);
+    const columnStyle = [styles.column, wide && styles.wide];
 
     return (
         <View role="main" style={styles.screen}>
             <ScreenHeader {...headerProps} />
             {showOfflineStrip && <ConnectionStrip />}
             <SafeAreaView edges={footer ? SIDE_EDGES : SIDE_AND_BOTTOM_EDGES} style={styles.fill}>
-                {toolbar ? <Toolbar style={styles.column}>{toolbar}</Toolbar> : null}
+                {toolbar ? <Toolbar style={columnStyle}>{toolbar}</Toolbar> : null}
                 <FooterHeightContext.Provider value={footer ? footerHeight : 0}>
                     {scroll ? (
                         <KeyboardScrollView
                             ref={scrollRef}
-                            contentContainerStyle={[styles.column, styles.scrollContent]}
+                            contentContainerStyle={[columnStyle, styles.scrollContent]}
                             refreshControl={
                                 onRefresh && (
                                     <RefreshControl refreshing={isRefreshing} onRefresh={refresh} />
@@ -46,7 +48,7 @@ const Screen = ({
                             {children}
                         </KeyboardScrollView>
                     ) : (
-                        <View style={[styles.column, styles.fill]}>{children}</View>
+                        <View style={[columnStyle, styles.fill]}>{children}</View>
                     )}
                 </FooterHeightContext.Provider>
             </SafeAreaView>
@@ -61,5 +63,6 @@ const styles = StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     fill: { flex: 1 },
     column: { width: "100%", maxWidth: sizes.contentMaxWidth, alignSelf: "center" },
+    wide: { maxWidth: sizes.wideContentMaxWidth },
     scrollContent: { flexGrow: 1, gap: spacing.md, padding: spacing.md },
 });

@@ -9,12 +9,7 @@ const SetupLink = ({ definition: { resource, title, purpose, icon, tone }, onPre
     const { items, isLoading } = useList(resource);
     const countText = isLoading ? "…" : describeInteger(items.length);
     return (
-        <Touchable
-            aria-label={`${title}, ${countText}`}
-            accessibilityHint={purpose}
-            onPress={onPress}
-            style={styles.link}
-        >
+        <Touchable onPress={onPress} style={styles.link}>
             <IconBadge icon={icon} tone={tone} />
             <Column flex gap="none">
                 <AppText variant="bodyStrong">{title}</AppText>

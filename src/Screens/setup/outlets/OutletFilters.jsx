@@ -1,6 +1,5 @@
 import { useMemo } from "react";
-import { PickerField, Grid } from "../../../Components/index.js";
-import DistributorPicker from "../records/DistributorPicker.jsx";
+import { Grid, PickerField, StoredListPicker } from "../../../Components/index.js";
 import { UNASSIGNED_LABEL, useAssigneeOptions } from "./useAssigneeOptions.js";
 
 const UNASSIGNED = "unassigned";
@@ -32,7 +31,8 @@ const OutletFilters = ({ filters, onChange }) => {
                 value={filters.assignee}
                 onChange={assignee => onChange({ ...filters, assignee })}
             />
-            <DistributorPicker
+            <StoredListPicker
+                listName="distributors"
                 compact
                 hideLabel
                 label="Distributor"

@@ -4,9 +4,8 @@ import { parseCoordinatePair } from "../../../../rules/coordinates.js";
 import { addFieldError } from "../../../../rules/fields.js";
 import { hasPosition } from "../../../../rules/geo.js";
 import { territorySchemas } from "../../../../rules/territory.js";
-import { CODE_INPUT_PROPS, NAME_INPUT_PROPS } from "../../../Components/index.js";
+import { CODE_INPUT_PROPS, NAME_INPUT_PROPS, StoredListPicker } from "../../../Components/index.js";
 import { ADDRESS_FIELD, NAME_FIELD } from "../records/definitionParts.js";
-import DistributorPicker from "../records/DistributorPicker.jsx";
 import AssigneePicker from "./AssigneePicker.jsx";
 import PositionField from "./PositionField.jsx";
 import WeekdayField from "./WeekdayField.jsx";
@@ -31,7 +30,7 @@ export const outletDefinition = {
     noun: "outlet",
     icon: ShoppingBag,
     tone: "indigo",
-    purpose: "The shops to visit, who goes, and when.",
+    purpose: "The shops that reps visit.",
     canImport: true,
     schema: outletFormSchema,
     getSearchValues: outlet => [outlet.name, outlet.code, outlet.address],
@@ -54,7 +53,8 @@ export const outletDefinition = {
             name: "distributorId",
             label: "Distributor",
             initialValue: null,
-            component: DistributorPicker,
+            component: StoredListPicker,
+            listName: "distributors",
             clearLabel: "No distributor",
         },
         {

@@ -7,10 +7,10 @@ import {
     describeRange,
     NAME_INPUT_PROPS,
     Segmented,
+    StoredListPicker,
 } from "../../../Components/index.js";
 import { outletDefinition } from "../outlets/outletDefinition.js";
 import { ADDRESS_FIELD, joinDetails, NAME_FIELD } from "./definitionParts.js";
-import DistributorPicker from "./DistributorPicker.jsx";
 
 const PHONE_FIELD = { name: "phone", label: "Phone", placeholder: "Optional", inputMode: "tel" };
 
@@ -55,7 +55,7 @@ const DEFINITIONS = {
         noun: "distributor",
         icon: Truck,
         tone: "warning",
-        purpose: "The companies that supply your outlets.",
+        purpose: "Who supplies your outlets.",
         canImport: true,
         getSearchValues: distributor => [distributor.name, distributor.code],
         getSubtitle: ({ code, contactName, phone }) => joinDetails(code, contactName, phone),
@@ -94,7 +94,8 @@ const DEFINITIONS = {
                 name: "distributorId",
                 label: "Distributor",
                 initialValue: null,
-                component: DistributorPicker,
+                component: StoredListPicker,
+                listName: "distributors",
             },
             NAME_FIELD,
             PHONE_FIELD,
@@ -105,7 +106,7 @@ const DEFINITIONS = {
         noun: "campaign",
         icon: Award,
         tone: "violet",
-        purpose: "Promotions that reps check while they run.",
+        purpose: "Promotions that reps check.",
         getSubtitle: ({ startDate, endDate }) => describeRange({ from: startDate, to: endDate }),
         getStatus: getCampaignStatus,
         describeDeletion: () => "It will not appear in new audits. Past audits keep their answers.",
@@ -120,7 +121,7 @@ const DEFINITIONS = {
         noun: "competitor",
         icon: Crosshair,
         tone: "error",
-        purpose: "Brands that reps pick when noting prices.",
+        purpose: "Brands whose prices reps note.",
         describeDeletion: () =>
             "It will no longer be offered in audits. Past audits keep its name.",
         fields: [NAME_FIELD],
