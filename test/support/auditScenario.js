@@ -1,13 +1,10 @@
 // Server-side arrangements for the audit screen tests.
-import { setTimeout as delay } from "node:timers/promises";
 import { openPhone, startScreenServer, TEST_DATE } from "./browser.js";
 import { startAudit } from "./auditWizard.js";
 import { getSuccessBody } from "./httpClient.js";
 import { buildAttendanceDay, buildAudit } from "./records.js";
 import { createTerritory } from "./territory.js";
-
-const POLL_INTERVAL_MS = 25;
-const MAX_POLL_COUNT = 600;
+import { waitUntil } from "./waitUntil.js";
 
 /** Returns a server with a supervisor, a rep and the items of `createTerritory`. */
 export const createAuditScenario = async t => {
@@ -43,12 +40,8 @@ export const openWizard = async (
 
 /** Waits until the supervisor sees an audit dated TEST_DATE or later, and returns its detail. */
 export const waitForUploadedAudit = async ({ supervisor }) => {
-    for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
-        const { items } = getSuccessBody(await supervisor.get(`/audits?from=${TEST_DATE}`));
-        if (items.length > 0) {
-            return getSuccessBody(await supervisor.get(`/audits/${items[0].id}`));
-        }
-        await delay(POLL_INTERVAL_MS);
-    }
-    throw new Error(`GET /audits listed no audit from ${TEST_DATE} after ${MAX_POLL_COUNT} polls`);
+    const row = await waitUntil(
+        async () => getSuccessBody(await supervisor.get(`/audits?from=${TEST_DATE}`)).items[0],
+    );
+    return getSuccessBody(await supervisor.get(`/audits/${row.id}`));
 };

@@ -53,7 +53,7 @@ const CurrentStep = ({ outletId, outlet }) => {
 /** `outlet` is undefined once it has been deleted or reassigned; the draft keeps its name. */
 const WizardLayout = ({ outlet }) => {
     const draft = useWizard(state => state.draft);
-    const isPristine = useWizard(state => state.isPristine);
+    const isDeletable = useWizard(state => !state.isPristine && state.draft.status === "draft");
     const isLocked = useWizard(state => state.phase !== "editing");
     const saveForm = useDraftStorage();
     const { closeWizard, saveAndExit, deleteAndExit } = useWizardExit(saveForm);
@@ -67,7 +67,7 @@ const WizardLayout = ({ outlet }) => {
             onBack={closeWizard}
             actions={
                 <>
-                    {!isPristine && (
+                    {isDeletable && (
                         <HeaderButton
                             icon={Trash2}
                             size="icon"

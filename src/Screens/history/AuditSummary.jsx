@@ -15,14 +15,31 @@ import {
     Row,
     ValueRow,
 } from "../../Components/index.js";
+import VisitMap from "../../Components/map/VisitMap.jsx";
 import { useUser } from "../../stores/session.js";
 import AdoptPinButton from "./AdoptPinButton.jsx";
 import { AUDIT_STATUS_TONES } from "./auditStatus.js";
 import { listLabelledPhotos } from "./sections/sectionItems.js";
 
-const describeVisitTime = ({ startedAt, submittedAt }) => {
-    const isSameDate = getCaptureDate(startedAt) === getCaptureDate(submittedAt);
-    return `${describeTimestamp(startedAt)} to ${isSameDate ? getCaptureTime(submittedAt) : describeTimestamp(submittedAt)}`;
+const describeFinishTime = ({ startedAt, submittedAt }) =>
+    getCaptureDate(startedAt) === getCaptureDate(submittedAt)
+        ? getCaptureTime(submittedAt)
+        : describeTimestamp(submittedAt);
+
+const PositionCard = ({ audit }) => {
+    const user = useUser();
+    // offSite is null when the outlet had no position.
+    const showsMap = audit.status === "submitted" && audit.offSite !== false;
+    return (
+        <Card>
+            <ValueRow label="Position" value={describeCoordinates(audit)} />
+            {typeof audit.distanceM === "number" && (
+                <ValueRow label="From the outlet" value={describeDistance(audit.distanceM)} />
+            )}
+            {showsMap && <VisitMap visit={audit} />}
+            {isSupervisor(user) && <AdoptPinButton audit={audit} />}
+        </Card>
+    );
 };
 
 const MissingPhotoNotice = ({ audit }) => {
@@ -45,50 +62,42 @@ const MissingPhotoNotice = ({ audit }) => {
     );
 };
 
-const AuditSummary = ({ audit }) => {
-    const user = useUser();
-    const hasFix = hasPosition(audit);
-
-    return (
-        <>
-            <Card>
-                <Column gap="xs">
-                    <AppText heading variant="title">
-                        {audit.outletName}
-                    </AppText>
-                    <Row wrap justify="space-between">
-                        <AppText color="textSecondary">{describeVisitTime(audit)}</AppText>
-                        <Pill
-                            label={AUDIT_STATUS_LABELS[audit.status]}
-                            tone={AUDIT_STATUS_TONES[audit.status]}
-                        />
-                    </Row>
-                </Column>
-                <Divider />
-                <ValueRow label="Audited by" value={audit.userName} />
-                {audit.distributorName ? (
-                    <ValueRow label="Distributor" value={audit.distributorName} />
-                ) : null}
-                <ValueRow label="Position" value={hasFix ? describeCoordinates(audit) : null} />
-                {typeof audit.distanceM === "number" && (
-                    <ValueRow label="From the outlet" value={describeDistance(audit.distanceM)} />
-                )}
-                {isSupervisor(user) && hasFix && <AdoptPinButton audit={audit} />}
-            </Card>
-            {audit.status === "queued" && (
-                <Notice
-                    title="Saved on this phone"
-                    message="It is sent by itself when the server can be reached."
-                />
-            )}
-            {audit.status === "failed" && (
-                <Notice tone="error" title="Not accepted" message={audit.error?.message} />
-            )}
-            {/* MissingPhotoNotice replaces the photosPending flag, and names the photos. */}
-            <FlagNotices flags={audit.flags.filter(flag => flag !== "photosPending")} />
-            <MissingPhotoNotice audit={audit} />
-        </>
-    );
-};
+const AuditSummary = ({ audit }) => (
+    <>
+        <Card>
+            <Column gap="xs">
+                <AppText heading variant="title">
+                    {audit.outletName}
+                </AppText>
+                <Row wrap justify="space-between">
+                    <AppText color="textSecondary">{describeTimestamp(audit.startedAt)}</AppText>
+                    <Pill
+                        label={AUDIT_STATUS_LABELS[audit.status]}
+                        tone={AUDIT_STATUS_TONES[audit.status]}
+                    />
+                </Row>
+            </Column>
+            <Divider />
+            <ValueRow label="Audited by" value={audit.userName} />
+            {audit.distributorName ? (
+                <ValueRow label="Distributor" value={audit.distributorName} />
+            ) : null}
+            <ValueRow label="Finished" value={describeFinishTime(audit)} />
+        </Card>
+        {audit.status === "queued" && (
+            <Notice
+                title="Saved on this phone"
+                message="It is sent by itself when the server can be reached."
+            />
+        )}
+        {audit.status === "failed" && (
+            <Notice tone="error" title="Not accepted" message={audit.error?.message} />
+        )}
+        {/* MissingPhotoNotice replaces the photosPending flag, and names the photos. */}
+        <FlagNotices flags={audit.flags.filter(flag => flag !== "photosPending")} />
+        <MissingPhotoNotice audit={audit} />
+        {hasPosition(audit) && <PositionCard audit={audit} />}
+    </>
+);
 
 export default AuditSummary;

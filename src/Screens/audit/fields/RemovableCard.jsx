@@ -7,7 +7,7 @@ import { useWizardStore } from "../wizardContext.js";
 
 const RemovableCard = ({ sectionName, rowId, title, children }) => {
     const store = useWizardStore();
-    const removeLabel = `Remove ${title.toLowerCase()}`;
+    const removeLabel = `Remove ${title}`;
 
     const removeCard = async () => {
         const { form, removeRow } = store.getState();

@@ -5,7 +5,14 @@ import { findInvalidRow, findInvalidStepIndex } from "./validation.js";
 import { REVIEW_STEP_INDEX, WIZARD_STEPS } from "./wizardSteps.js";
 
 const createEditActions = (set, get) => {
-    const setForm = form => set({ form, isPristine: false });
+    const setForm = form => {
+        const state = { ...get(), form };
+        // Once the step is valid again, the next half-filled row is not an error yet.
+        const includeBlankFields =
+            state.includeBlankFields &&
+            Boolean(findInvalidRow(WIZARD_STEPS[form.stepIndex], state));
+        set({ form, includeBlankFields, isPristine: false });
+    };
     return {
         updateSection: (sectionName, changes) =>
             setForm(updateSection(get().form, sectionName, changes)),

@@ -92,7 +92,7 @@ const CompetitorCard = ({ rowId, title, competitors }) => {
                     )}
                     {hasLastPrice && (
                         <Chip
-                            label={`Same as last: ${describePrice(values.lastPrice)}`}
+                            label={`Use last: ${describePrice(values.lastPrice)}`}
                             onPress={() => updateValues({ price: describePrice(values.lastPrice) })}
                         />
                     )}

@@ -10,7 +10,7 @@ import {
     Row,
     Segmented,
 } from "../../../Components/index.js";
-import { sizes } from "../../../Config/theme.js";
+
 import AuditPhotoSlot from "../fields/AuditPhotoSlot.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RemovableCard from "../fields/RemovableCard.jsx";
@@ -116,6 +116,6 @@ const DamageStep = ({ products, lastVisit }) => {
 export default DamageStep;
 
 const styles = StyleSheet.create({
-    quantity: { flexGrow: 1, width: 2 * sizes.field },
+    quantity: { flexGrow: 1, width: "25%" },
     reason: { flexGrow: 2 },
 });

@@ -2,7 +2,7 @@ import { useRecyclingState } from "@shopify/flash-list";
 import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { MAX_TEXT_LENGTH } from "../../../../rules/limits.js";
-import { Button, Row, TextField, YesNo } from "../../../Components/index.js";
+import { Button, FieldError, Row, TextField, YesNo } from "../../../Components/index.js";
 import { spacing } from "../../../Config/theme.js";
 import { useFormRow } from "../wizardContext.js";
 import ProductCard from "./ProductCard.jsx";
@@ -14,12 +14,15 @@ const PlacementRow = memo(({ product }) => {
     const { values, errors, bindField } = useFormRow("placements", { id, name });
     const [isEditingNote, setIsEditingNote] = useRecyclingState(false, [id]);
     const showsNote = isEditingNote || values.note !== "";
+    const isIncomplete = "eyeLevel" in errors || "planogramOk" in errors;
+    // The two questions are narrow, so they share one full-width message.
+    const bindAnswer = field => ({ ...bindField(field), error: undefined });
 
     return (
         <ProductCard
             product={product}
             isChecked={values.eyeLevel !== null && values.planogramOk !== null}
-            isInvalid={Object.keys(errors).length > 0}
+            isInvalid={isIncomplete}
             action={
                 !showsNote && (
                     <Button
@@ -39,16 +42,19 @@ const PlacementRow = memo(({ product }) => {
                     label="Eye level"
                     accessibilityLabel={`Eye level: ${name}`}
                     style={styles.answer}
-                    {...bindField("eyeLevel")}
+                    {...bindAnswer("eyeLevel")}
                 />
                 <YesNo
                     clearable
                     label="Planogram met"
                     accessibilityLabel={`Planogram met: ${name}`}
                     style={styles.answer}
-                    {...bindField("planogramOk")}
+                    {...bindAnswer("planogramOk")}
                 />
             </Row>
+            {isIncomplete && (
+                <FieldError message="Answer both, or tap your answer again to clear it." />
+            )}
             {showsNote && (
                 <TextField
                     // A recycled row must not keep the focus of another product's note.

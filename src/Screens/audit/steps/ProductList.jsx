@@ -10,6 +10,7 @@ import {
     SearchBox,
 } from "../../../Components/index.js";
 import Toolbar from "../../../Components/layout/Toolbar.jsx";
+import { useSelectOnFocus } from "../fields/useSelectOnFocus.js";
 import { listFilledRows } from "../form/auditForm.js";
 import { useWizard } from "../wizardContext.js";
 
@@ -30,6 +31,7 @@ const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
 /** `search` is the result of useProductSearch; `products` is the stored list behind it. */
 const ProductList = ({ sectionName, products, lastVisit, search, renderItem }) => {
     const { searchText, setSearchText, results, listRef, totalCount } = search;
+    const selectionProps = useSelectOnFocus(searchText);
     if (totalCount === 0) {
         return (
             <QueryState query={products}>
@@ -50,7 +52,7 @@ const ProductList = ({ sectionName, products, lastVisit, search, renderItem }) =
                     label="Search products"
                     value={searchText}
                     onChange={setSearchText}
-                    selectTextOnFocus
+                    {...selectionProps}
                 />
             </Toolbar>
             <List

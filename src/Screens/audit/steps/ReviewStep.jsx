@@ -5,8 +5,6 @@ import AuditSectionList from "../../history/sections/AuditSectionList.jsx";
 import { buildAuditBody } from "../form/auditBody.js";
 import { useWizard } from "../wizardContext.js";
 
-const MAX_REVIEW_LINE_COUNT = 5;
-
 const describeRejection = ({ message, fields }) =>
     [...new Set([message, ...Object.values(fields ?? {})])].join(" ");
 
@@ -37,7 +35,7 @@ const ReviewStep = ({ outlet }) => {
     return (
         <AuditSectionList
             audit={audit}
-            maxLineCount={MAX_REVIEW_LINE_COUNT}
+
             onEditStep={openStepFromReview}
             header={
                 <>

@@ -2,7 +2,8 @@ import { memo, useLayoutEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { isOutOfStock } from "../../../../rules/auditLines.js";
 import { describeInteger } from "../../../../rules/numbers.js";
-import { AppText, Chip, FieldError } from "../../../Components/index.js";
+import CheckMark from "../../../Components/controls/CheckMark.jsx";
+import { AppText, FieldError, Touchable } from "../../../Components/index.js";
 import { fonts, sizes, spacing } from "../../../Config/theme.js";
 import NumberField from "../fields/NumberField.jsx";
 import { ROW_PARSERS } from "../form/auditBody.js";
@@ -12,12 +13,13 @@ import ProductCard from "./ProductCard.jsx";
 
 const OUT_OF_STOCK_VALUES = { shelfQty: "0", storeQty: "0" };
 const MIN_INPUT_WIDTH = 58;
+const MAX_INPUT_WIDTH = 84;
 
-const QuantityField = ({ label, productName, lastQuantity, error, ...fieldProps }) => {
+const QuantityField = ({ label, productName, lastQuantity, error, style, ...fieldProps }) => {
     const hint =
         typeof lastQuantity === "number" ? `Last: ${describeInteger(lastQuantity)}` : undefined;
     return (
-        <View style={styles.quantity}>
+        <View style={[styles.quantity, style]}>
             <View style={styles.labels}>
                 <AppText variant="captionStrong">{label}</AppText>
                 {hint && (
@@ -71,12 +73,21 @@ const StockRow = ({ product, lastLine, shelfInputs, onComplete }) => {
             isChecked={!isBlankRow("stock", values)}
             isInvalid={Boolean(error)}
             action={
-                <Chip
-                    label="Out of stock"
-                    accessibilityLabel={`Out of stock: ${name}`}
-                    selected={isMarkedOut}
+                <Touchable
+                    role="checkbox"
+                    aria-label={`Out of stock: ${name}`}
+                    aria-checked={isMarkedOut}
                     onPress={toggleOutOfStock}
-                />
+                    style={styles.outOfStock}
+                >
+                    <AppText
+                        variant={isMarkedOut ? "captionStrong" : "caption"}
+                        color={isMarkedOut ? "error" : "textSecondary"}
+                    >
+                        Out of stock
+                    </AppText>
+                    <CheckMark checked={isMarkedOut} />
+                </Touchable>
             }
         >
             <View style={styles.quantities}>
@@ -94,6 +105,7 @@ const StockRow = ({ product, lastLine, shelfInputs, onComplete }) => {
                     productName={name}
                     lastQuantity={lastLine?.storeQty}
                     onNext={() => onComplete(id)}
+                    style={styles.trailing}
                     {...bindField("storeQty")}
                 />
             </View>
@@ -105,6 +117,12 @@ const StockRow = ({ product, lastLine, shelfInputs, onComplete }) => {
 export default memo(StockRow);
 
 const styles = StyleSheet.create({
+    outOfStock: {
+        flexDirection: "row",
+        alignItems: "center",
+        gap: spacing.sm,
+        minHeight: sizes.touchTarget,
+    },
     quantities: {
         flexDirection: "row",
         flexWrap: "wrap",
@@ -112,7 +130,8 @@ const styles = StyleSheet.create({
         rowGap: spacing.sm,
     },
     quantity: { flexDirection: "row", flexGrow: 1, alignItems: "center", gap: spacing.sm },
-    field: { flexGrow: 1, width: MIN_INPUT_WIDTH },
+    field: { flexGrow: 1, width: MIN_INPUT_WIDTH, maxWidth: MAX_INPUT_WIDTH },
+    trailing: { justifyContent: "flex-end" },
     input: { paddingHorizontal: spacing.xxs, textAlign: "center", fontFamily: fonts.semiBold },
     labels: { minWidth: sizes.field },
 });

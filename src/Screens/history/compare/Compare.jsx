@@ -3,7 +3,7 @@ import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { CheckCircle } from "react-native-feather";
 import { compareAudits } from "../../../../rules/compare.js";
-import { describeDate, describeTimestamp, getCaptureTime } from "../../../../rules/dates.js";
+import { describeDate, getCaptureTime } from "../../../../rules/dates.js";
 import { describeInteger } from "../../../../rules/numbers.js";
 import {
     AppText,
@@ -30,7 +30,7 @@ const ColumnHeading = ({ label, audit }) => {
     const navigation = useNavigation();
     return (
         <Touchable
-            aria-label={`${label} audit, ${describeTimestamp(audit.startedAt)}`}
+            accessibilityHint="Opens this audit"
             onPress={() => navigation.push("AuditDetail", { auditId: audit.id })}
             style={styles.columnHeading}
         >

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from "react-native";
-import { ArrowDown, ArrowUp } from "react-native-feather";
-import { AppText, IconText, Row } from "../../../Components/index.js";
-import { colors, spacing, tones } from "../../../Config/theme.js";
+import { AppText, Row } from "../../../Components/index.js";
+import { colors, radii, spacing, tones } from "../../../Config/theme.js";
 import CardSlice from "../CardSlice.jsx";
 
 export const VALUE_COLUMN_WIDTH = "33%";
@@ -34,10 +33,7 @@ const ValueCell = ({ cell, isEmphasised, children }) => (
     </View>
 );
 
-const Measure = ({
-    measure: { label, older, newer, changeType, difference, differenceText },
-    isTitle,
-}) => (
+const Measure = ({ measure: { label, older, newer, changeType, differenceText }, isTitle }) => (
     <Row gap="none">
         <AppText
             flex
@@ -49,13 +45,9 @@ const Measure = ({
         <ValueCell cell={older} />
         <ValueCell cell={newer} isEmphasised={changeType === "changed"}>
             {differenceText && (
-                <IconText
-                    icon={difference > 0 ? ArrowUp : ArrowDown}
-                    variant="captionStrong"
-                    color="warning"
-                >
+                <AppText variant="captionStrong" color="onBrand" style={styles.difference}>
                     {differenceText}
-                </IconText>
+                </AppText>
             )}
         </ValueCell>
     </Row>
@@ -98,6 +90,12 @@ export default ComparisonRow;
 const styles = StyleSheet.create({
     row: { gap: spacing.xs, paddingVertical: spacing.ms },
     changed: { backgroundColor: colors.warningTint, borderTopColor: tones.warning.border },
+    difference: {
+        paddingHorizontal: spacing.xs,
+        borderRadius: radii.sm,
+        overflow: "hidden",
+        backgroundColor: colors.warning,
+    },
     valueCell: {
         width: VALUE_COLUMN_WIDTH,
         flexDirection: "row",

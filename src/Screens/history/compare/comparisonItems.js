@@ -27,7 +27,6 @@ const buildMeasure = (
         older: toCell(older),
         newer: toCell(newer),
         changeType: getChangeType(comparison),
-        difference,
         differenceText: difference
             ? `${difference > 0 ? "+" : "−"}${describeInteger(Math.abs(difference))}${differenceUnit}`
             : null,

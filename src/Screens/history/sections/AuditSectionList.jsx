@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { describeInteger } from "../../../../rules/numbers.js";
 import { AppText, Button, Column, List, Pill, Row } from "../../../Components/index.js";
@@ -65,7 +65,18 @@ const SectionNote = ({ item }) => <AppText color="textSecondary">{item.text}</Ap
 
 const SectionPhotos = ({ item }) => <Row wrap>{item.photos.map(renderPhoto)}</Row>;
 
+const SectionExpander = ({ item: { lineCount, stepIndex }, onExpandStep }) => (
+    <Button
+        compact
+        variant="text"
+        label={`Show all ${describeInteger(lineCount)}`}
+        onPress={() => onExpandStep(stepIndex)}
+        style={styles.expandButton}
+    />
+);
+
 const ITEM_COMPONENTS = {
+    expander: SectionExpander,
     heading: SectionHeading,
     line: SectionLine,
     note: SectionNote,
@@ -77,14 +88,24 @@ const ITEM_COMPONENTS = {
 const getItemType = item => item.type;
 
 /** The eight steps of `audit`, read-only. With `onEditStep(stepIndex)` each has an Edit button. */
-const AuditSectionList = ({ audit, maxLineCount, onEditStep, ...listProps }) => {
-    const items = useMemo(() => buildSectionItems(audit, maxLineCount), [audit, maxLineCount]);
+const AuditSectionList = ({ audit, onEditStep, ...listProps }) => {
+    const [expandedStepIndexes, setExpandedStepIndexes] = useState([]);
+    const items = useMemo(
+        () => buildSectionItems(audit, expandedStepIndexes),
+        [audit, expandedStepIndexes],
+    );
     const renderItem = useCallback(
         ({ item }) => {
             const Item = ITEM_COMPONENTS[item.type];
             return (
                 <CardSlice isFirst={item.type === "heading"} isLast={item.isLast}>
-                    <Item item={item} onEditStep={onEditStep} />
+                    <Item
+                        item={item}
+                        onEditStep={onEditStep}
+                        onExpandStep={stepIndex =>
+                            setExpandedStepIndexes(indexes => [...indexes, stepIndex])
+                        }
+                    />
                 </CardSlice>
             );
         },
@@ -106,5 +127,6 @@ export default AuditSectionList;
 const styles = StyleSheet.create({
     heading: { minHeight: sizes.touchTarget },
     title: { flexShrink: 1 },
+    expandButton: { marginVertical: -spacing.xs },
     editButton: { marginLeft: "auto", marginRight: -spacing.ms },
 });

@@ -1,6 +1,7 @@
-import { describeInteger } from "../../../../rules/numbers.js";
 import { WIZARD_STEPS } from "../../audit/form/wizardSteps.js";
 import { SECTION_CONTENT } from "./sectionContent.js";
+
+const COLLAPSED_LINE_COUNT = 8;
 
 /** Returns `audit.photos`, each with a `label` and, when a line cites it, `isLinePhoto`. */
 export const listLabelledPhotos = audit => {
@@ -21,7 +22,8 @@ export const listLabelledPhotos = audit => {
     });
 };
 
-const buildStepItems = (stepIndex, { audit, photos, maxLineCount }) => {
+const buildStepItems = (stepIndex, { audit, photos, isExpanded }) => {
+    const maxLineCount = isExpanded ? Infinity : COLLAPSED_LINE_COUNT;
     const { name, title, isList } = WIZARD_STEPS[stepIndex];
     const { listLines, describeLine, emptyText, tableHeader } = SECTION_CONTENT[name];
     const lines = listLines(audit);
@@ -41,10 +43,7 @@ const buildStepItems = (stepIndex, { audit, photos, maxLineCount }) => {
         });
     }
     if (lines.length > maxLineCount) {
-        items.push({
-            type: "note",
-            text: `and ${describeInteger(lines.length - maxLineCount)} more`,
-        });
+        items.push({ type: "expander", stepIndex, lineCount: lines.length });
     }
     if (stepPhotos.length > 0) {
         items.push({ type: "photos", photos: stepPhotos });
@@ -56,10 +55,14 @@ const buildStepItems = (stepIndex, { audit, photos, maxLineCount }) => {
     }));
 };
 
-/** Flattens the eight steps of `audit` into list items, with at most `maxLineCount` lines a step. */
-export const buildSectionItems = (audit, maxLineCount = Infinity) => {
+/** Flattens the eight steps of `audit` into list items. A long step is cut short unless expanded. */
+export const buildSectionItems = (audit, expandedStepIndexes) => {
     const photos = listLabelledPhotos(audit);
     return WIZARD_STEPS.flatMap((_step, stepIndex) =>
-        buildStepItems(stepIndex, { audit, photos, maxLineCount }),
+        buildStepItems(stepIndex, {
+            audit,
+            photos,
+            isExpanded: expandedStepIndexes.includes(stepIndex),
+        }),
     );
 };
