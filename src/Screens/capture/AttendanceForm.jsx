@@ -44,12 +44,8 @@ const CurrentTimeCard = ({ date }) => {
 const AttendanceForm = ({ title, captureName, submitVariant, onSubmit, onSubmitted, children }) => {
     const { date, dayId } = useTodayAttendance();
     const [photoKey, setPhotoKey] = useState(null);
-    const isFocused = useIsFocused();
     const cameraPermission = useCameraPermission();
-    // Android denies a permission that is requested while another prompt is open.
-    const locationFix = useLocationFix({
-        enabled: isFocused && cameraPermission.status !== "pending",
-    });
+    const locationFix = useLocationFix({ enabled: useIsFocused() });
     const { fix } = locationFix;
     const missingInputs = [!photoKey && "your photo", !fix && "your location"].filter(Boolean);
     const allowLeave = useUnsavedChangesGuard(photoKey !== null, {

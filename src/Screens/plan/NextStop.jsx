@@ -11,7 +11,7 @@ const NextStop = ({ stop, onPress }) => {
     }
     const { name, address } = stop.outlet;
     return (
-        <Touchable aria-label={`Next stop: ${name}`} onPress={onPress} style={styles.panel}>
+        <Touchable onPress={onPress} style={styles.panel}>
             <StopNumber number={stop.number} />
             <Column gap="none" flex>
                 <AppText variant="captionStrong" color="brandText">
