@@ -3,7 +3,7 @@ import express from "express";
 import helmet from "helmet";
 import { API_MARKER_HEADER, SERVER_TIME_HEADER } from "../rules/protocol.js";
 import { createAuthenticator } from "./middleware/authenticate.js";
-import { handleError, handleUnknownRoute } from "./middleware/handleErrors.js";
+import { createErrorHandler, handleUnknownRoute } from "./middleware/handleErrors.js";
 import { createRequestLogger } from "./middleware/logRequests.js";
 import { parseJsonBody } from "./middleware/parseJson.js";
 import { createAuthRouter } from "./routes/auth.js";
@@ -36,6 +36,6 @@ export const createApp = dependencies => {
         app.use(createRouter(dependencies));
     }
 
-    app.use(handleUnknownRoute, handleError);
+    app.use(handleUnknownRoute, createErrorHandler(logger));
     return app;
 };

@@ -88,6 +88,9 @@ export const createBackup = async ({ dataDirectory, backupDirectory }) => {
         );
         await syncToDisk(snapshotPath);
         await useDatabase(snapshotPath, { readonly: true }, assertDatabaseIntact);
+        // A read-only connection leaves its empty write-ahead log and index behind.
+        await fs.rm(`${snapshotPath}-wal`, { force: true });
+        await fs.rm(`${snapshotPath}-shm`, { force: true });
         await copyMediaDirectory(
             getMediaDirectory(dataDirectory),
             getMediaDirectory(partialDirectory),

@@ -1,6 +1,7 @@
 import { ApiError } from "../errors.js";
 
 const DISK_FULL_CODES = new Set(["SQLITE_FULL", "ENOSPC", "EDQUOT"]);
+const CLIENT_DISCONNECT_CODE = "ERR_STREAM_PREMATURE_CLOSE";
 
 const toApiError = error => {
     if (error instanceof ApiError) {
@@ -20,11 +21,15 @@ export const handleUnknownRoute = () => {
     throw new ApiError("missing", "The server has nothing at this address.");
 };
 
-export const handleError = (error, _request, response, _next) => {
+export const createErrorHandler = logger => (error, _request, response, _next) => {
     const { status, code, message, fields, details, retryAfterSeconds } = toApiError(error);
     response.locals.errorCode = code;
-    if (status >= 500) {
+    if (status >= 500 && error.code !== CLIENT_DISCONNECT_CODE) {
         response.locals.unexpectedError = error;
+        // The request's own log line has already been written.
+        if (response.closed) {
+            logger.error({ err: error }, "request failed after its connection closed");
+        }
     }
     // Aborting the connection is the only way to mark a partly sent download as incomplete.
     if (response.headersSent) {

@@ -1,36 +1,59 @@
 import { getStatement } from "../database/connection.js";
 
-/** Records the outlet's stored state as current from `date`. A deleted outlet gets no row. */
+const INSERT_HISTORY = `
+    INSERT INTO outlet_history (org_pk, outlet_pk, user_pk, distributor_pk, weekday_mask, from_date)`;
+
+const OUTLET_STATE_COLUMNS = `
+    outlets.org_pk, outlets.pk, outlets.assigned_user_pk, outlets.distributor_pk,
+    outlets.weekday_mask`;
+
+/** Records a new outlet's state as current from `date`. */
 export const startOutletHistory = (database, outletPk, date) =>
     getStatement(
         database,
-        `INSERT INTO outlet_history
-            (org_pk, outlet_pk, user_pk, distributor_pk, weekday_mask, from_date)
-        SELECT org_pk, pk, assigned_user_pk, distributor_pk, weekday_mask, ?
-        FROM outlets WHERE pk = ? AND deleted = 0`,
+        `${INSERT_HISTORY} SELECT ${OUTLET_STATE_COLUMNS}, ? FROM outlets WHERE pk = ?`,
     ).run(date, outletPk);
 
-/** Ends the current history row at `date` and starts another if the outlet now differs from it. */
-export const updateOutletHistory = (database, outletPk, date) => {
-    // max() keeps ranges from overlapping when supervisors' calendars differ by a day.
-    const outdatedRow = getStatement(
+const findOutdatedHistoryPks = (database, outletPks) =>
+    getStatement(
         database,
-        `SELECT history.pk, max(history.from_date, ?) AS endDate, outlets.revision
-        FROM outlet_history AS history JOIN outlets ON outlets.pk = history.outlet_pk
-        WHERE history.outlet_pk = ? AND history.end_revision IS NULL
+        `SELECT history.pk FROM json_each(?) AS keys
+        CROSS JOIN outlets ON outlets.pk = keys.value
+        CROSS JOIN outlet_history AS history ON history.outlet_pk = outlets.pk
+        WHERE history.end_revision IS NULL
             AND (outlets.deleted = 1
                 OR history.user_pk IS NOT outlets.assigned_user_pk
                 OR history.distributor_pk IS NOT outlets.distributor_pk
                 OR history.weekday_mask <> outlets.weekday_mask)`,
-    ).get(date, outletPk);
-    if (!outdatedRow) {
+    )
+        .all(JSON.stringify(outletPks))
+        .map(({ pk }) => pk);
+
+/**
+ * For each outlet that now differs from its current history row, ends that row at `date` and,
+ * unless the outlet is deleted, starts another.
+ */
+export const updateOutletHistory = (database, outletPks, date) => {
+    const historyPks = findOutdatedHistoryPks(database, outletPks);
+    if (historyPks.length === 0) {
         return;
     }
+    const parameters = { historyPks: JSON.stringify(historyPks), date };
+    // max() keeps ranges from overlapping when supervisors' calendars differ by a day.
     getStatement(
         database,
-        "UPDATE outlet_history SET to_date = @endDate, end_revision = @revision WHERE pk = @pk",
-    ).run(outdatedRow);
-    startOutletHistory(database, outletPk, outdatedRow.endDate);
+        `UPDATE outlet_history SET to_date = max(from_date, @date),
+            end_revision = (SELECT revision FROM outlets WHERE outlets.pk = outlet_pk)
+        WHERE pk IN (SELECT value FROM json_each(@historyPks))`,
+    ).run(parameters);
+    getStatement(
+        database,
+        `${INSERT_HISTORY} SELECT ${OUTLET_STATE_COLUMNS}, history.to_date
+        FROM json_each(@historyPks) AS keys
+        CROSS JOIN outlet_history AS history ON history.pk = keys.value
+        CROSS JOIN outlets ON outlets.pk = history.outlet_pk
+        WHERE outlets.deleted = 0`,
+    ).run(parameters);
 };
 
 /** Returns whether the outlet is, or has ever been, assigned to the user. */

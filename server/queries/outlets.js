@@ -14,18 +14,16 @@ export const findOutletPks = (database, orgPk, outletIds) =>
         .all(JSON.stringify(outletIds), orgPk)
         .map(({ pk }) => pk);
 
+// One statement for all rows: inside a savepoint, a statement per row takes quadratic time.
 const setOutletColumn = (database, { orgPk, date }, outletPks, { column, value }) => {
-    const statement = getStatement(
+    const firstRevision = allocateRevision(database, orgPk, outletPks.length);
+    getStatement(
         database,
-        `UPDATE outlets SET ${column} = @value, revision = @revision
-        WHERE pk = @pk AND org_pk = @orgPk AND ${column} IS NOT @value`,
-    );
-    for (const pk of outletPks) {
-        const revision = allocateRevision(database, orgPk);
-        if (statement.run({ pk, orgPk, value, revision }).changes > 0) {
-            updateOutletHistory(database, pk, date);
-        }
-    }
+        `UPDATE outlets SET ${column} = @value, revision = @firstRevision + keys.key
+        FROM json_each(@outletPks) AS keys
+        WHERE outlets.pk = keys.value AND ${column} IS NOT @value`,
+    ).run({ outletPks: JSON.stringify(outletPks), value, firstRevision });
+    updateOutletHistory(database, outletPks, date);
 };
 
 export const assignOutlets = (database, change, outletPks, userPk) =>

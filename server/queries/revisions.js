@@ -3,12 +3,17 @@ import { getStatement } from "../database/connection.js";
 export const getLatestRevision = (database, orgPk) =>
     getStatement(database, "SELECT revision FROM organisations WHERE pk = ?").get(orgPk).revision;
 
-/** Returns a revision for one changed row. No two rows share one, so it can serve as a cursor. */
-export const allocateRevision = (database, orgPk) => {
-    getStatement(database, "UPDATE organisations SET revision = revision + 1 WHERE pk = ?").run(
+/**
+ * Reserves one revision for each of `rowCount` changed rows and returns the first. No two rows
+ * share a revision, so it can serve as a cursor.
+ */
+export const allocateRevision = (database, orgPk, rowCount = 1) => {
+    const firstRevision = getLatestRevision(database, orgPk) + 1;
+    getStatement(database, "UPDATE organisations SET revision = revision + ? WHERE pk = ?").run(
+        rowCount,
         orgPk,
     );
-    return getLatestRevision(database, orgPk);
+    return firstRevision;
 };
 
 /** Cursors are comparable only within one epoch: a restored database reuses revisions and keys. */

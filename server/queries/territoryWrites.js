@@ -95,7 +95,7 @@ export const updateTerritoryItem = (database, resource, { orgPk, date }, pk, val
     const columnValues = buildColumnValues(database, resource, { orgPk, pk }, values);
     getStatement(database, WRITE_SQL[resource].update).run(columnValues, pk, orgPk);
     if (resource === "outlets") {
-        updateOutletHistory(database, pk, date);
+        updateOutletHistory(database, [pk], date);
     }
 };
 
@@ -118,7 +118,7 @@ const deleteDistributorSrs = (database, orgPk, distributorPk) => {
 export const deleteTerritoryItem = (database, resource, change, pk) => {
     markDeleted(database, resource, change.orgPk, pk);
     if (resource === "outlets") {
-        updateOutletHistory(database, pk, change.date);
+        updateOutletHistory(database, [pk], change.date);
     }
     if (resource === "distributors") {
         deleteDistributorSrs(database, change.orgPk, pk);

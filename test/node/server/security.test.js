@@ -183,6 +183,15 @@ describe("every response", () => {
         assert.match((await waitForLogLine(server, "/competitors")).err.message, /no such table/);
     });
 
+    test("logs the cause of a download that fails while streaming", async t => {
+        const { server, rep } = await startTeamServer(t);
+        server.database.exec("DROP TABLE pending_photos");
+        await assert.rejects(rep.get("/exports/audits.csv"));
+
+        const { err } = await waitUntil(() => server.logLines.find(line => line.err));
+        assert.match(err.message, /no such table/);
+    });
+
     test("carries the API marker, the server time and security headers", async t => {
         const { server } = await startTeamServer(t, { now: "2027-03-31T03:00:00.000Z" });
         for (const path of ["/health", "/unknown"]) {
