@@ -1,7 +1,7 @@
 import GeoJsonTiler from "geojson-vt";
 import vectorTileEncoder from "vt-pbf";
 import { createMaps } from "../../server/maps/maps.js";
-import { PLAN_CENTER } from "./planGeometry.js";
+import { DEMO_CENTER } from "../demo/demoAccounts.js";
 import { PLAN_LAYERS } from "./planLayers.js";
 import { createStreetPlan } from "./streetPlan.js";
 
@@ -12,10 +12,10 @@ const DEMO_COVERAGE = {
     minZoom: 10,
     maxZoom: 15,
     bounds: {
-        west: PLAN_CENTER.lng - HALF_SPAN_DEGREES,
-        south: PLAN_CENTER.lat - HALF_SPAN_DEGREES,
-        east: PLAN_CENTER.lng + HALF_SPAN_DEGREES,
-        north: PLAN_CENTER.lat + HALF_SPAN_DEGREES,
+        west: DEMO_CENTER.lng - HALF_SPAN_DEGREES,
+        south: DEMO_CENTER.lat - HALF_SPAN_DEGREES,
+        east: DEMO_CENTER.lng + HALF_SPAN_DEGREES,
+        north: DEMO_CENTER.lat + HALF_SPAN_DEGREES,
     },
     attribution: { text: "Made-up streets", url: null },
 };

@@ -1,8 +1,7 @@
 // The street plan is laid out as [east, north] metres from the centre of the demo town.
 import { toRadians } from "../../rules/geo.js";
 import { getWorldWidthMeters } from "../../rules/mapTiles.js";
-
-export const PLAN_CENTER = { lat: -0.285, lng: 36.07 };
+import { DEMO_CENTER } from "../demo/demoAccounts.js";
 
 /** Returns a repeatable value from 0 to 1 for a list of numbers, whatever was generated before. */
 export const getNoise = (...keys) => {
@@ -62,7 +61,7 @@ export const toPosition = ([east, north]) => {
     const bentEast = east + 90 * Math.sin(north / 620) + 22 * Math.sin((east + north) / 260);
     const bentNorth = north + 80 * Math.sin(east / 540) + 20 * Math.sin((east - north) / 310);
     return {
-        lat: PLAN_CENTER.lat + (bentNorth / getWorldWidthMeters(0)) * 360,
-        lng: PLAN_CENTER.lng + (bentEast / getWorldWidthMeters(PLAN_CENTER.lat)) * 360,
+        lat: DEMO_CENTER.lat + (bentNorth / getWorldWidthMeters(0)) * 360,
+        lng: DEMO_CENTER.lng + (bentEast / getWorldWidthMeters(DEMO_CENTER.lat)) * 360,
     };
 };

@@ -1,10 +1,10 @@
 import { getDistanceMeters } from "../../rules/geo.js";
+import { DEMO_CENTER } from "../demo/demoAccounts.js";
 import {
     getLength,
     getNoise,
     getNormal,
     movePoint,
-    PLAN_CENTER,
     subtractPoints,
     toPosition,
 } from "./planGeometry.js";
@@ -28,4 +28,4 @@ export const listStreetAddresses = () =>
     createStreetPlan()
         .streets.filter(street => street.name)
         .map(createAddress)
-        .filter(address => getDistanceMeters(PLAN_CENTER, address) <= MAX_ADDRESS_RADIUS_METERS);
+        .filter(address => getDistanceMeters(DEMO_CENTER, address) <= MAX_ADDRESS_RADIUS_METERS);

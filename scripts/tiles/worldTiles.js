@@ -20,10 +20,13 @@ const TOWN_SECTION_CODE = "PPLX";
 /** Removes the 360° jumps of a line that crosses the antimeridian; the tiler wraps the overhang. */
 const unwrapLine = line => {
     let previousLng = line[0][0];
-    return line.map(([lng, lat]) => {
+    const points = line.map(([lng, lat]) => {
         previousLng = lng + 360 * Math.round((previousLng - lng) / 360);
         return [previousLng, lat];
     });
+    // Eurasia starts east of the antimeridian, which would put most of it a whole turn to the west.
+    const meanLng = points.reduce((total, [lng]) => total + lng, 0) / points.length;
+    return points.map(([lng, lat]) => [lng - 360 * Math.round(meanLng / 360), lat]);
 };
 
 const unwrapRing = ring => {
@@ -33,11 +36,15 @@ const unwrapRing = ring => {
     return circlesSouthPole ? [...line, [lastLng, -90], [firstLng, -90], line[0]] : line;
 };
 
+// The tiler needs the outer ring first, but the source lists the Caspian Sea before Eurasia.
+const unwrapPolygon = rings =>
+    rings.map(unwrapRing).sort((first, second) => second.length - first.length);
+
 const COORDINATE_UNWRAPPERS = {
     LineString: unwrapLine,
     MultiLineString: lines => lines.map(unwrapLine),
-    Polygon: rings => rings.map(unwrapRing),
-    MultiPolygon: polygons => polygons.map(rings => rings.map(unwrapRing)),
+    Polygon: unwrapPolygon,
+    MultiPolygon: polygons => polygons.map(unwrapPolygon),
 };
 
 const createTiler = geometries => {

@@ -7,20 +7,19 @@ import { listFeatures, parseVectorTile } from "./streetFeatures.js";
 // All lengths are in tile units; eight units are one point on screen at the tile's own zoom.
 const DETAILED_ENCODING = { minStep: 3, minSpan: 12 };
 const OVERVIEW_ENCODING = { minStep: 12, minSpan: 32 };
-const LABEL_CHORD_TOLERANCE = 24;
-const MIN_DETAILED_CHORD_LENGTH = 120;
-const MIN_OVERVIEW_CHORD_LENGTH = 320;
+const DETAILED_CHORDS = { tolerance: 24, minLength: 120 };
+const OVERVIEW_CHORDS = { tolerance: 40, minLength: 280 };
 const MIN_BUILDING_ZOOM = 15;
 
 export const EMPTY_DRAWING = { paths: {}, streets: [], places: [] };
 
-const listStreetLabels = (roads, minChordLength) =>
+const listStreetLabels = (roads, { tolerance, minLength }) =>
     roads
         .filter(({ name, style }) => name && style !== "rail" && style !== "path")
         .flatMap(({ name, style, shapes }) =>
             shapes
-                .flatMap(line => splitIntoChords(line, LABEL_CHORD_TOLERANCE))
-                .filter(chord => getPointDistance(...chord) >= minChordLength)
+                .flatMap(line => splitIntoChords(line, tolerance))
+                .filter(chord => getPointDistance(...chord) >= minLength)
                 .map(([start, end]) => [name, style, start.x, start.y, end.x, end.y]),
         );
 
@@ -55,10 +54,9 @@ export const createTileDrawing = async (bytes, { zoom, maxZoom }) => {
     const roads = listFeatures(vectorTile, "roads");
     addPaths(roads, { minStep: encoding.minStep });
 
-    const minChordLength = isDetailed ? MIN_DETAILED_CHORD_LENGTH : MIN_OVERVIEW_CHORD_LENGTH;
     return {
         paths,
-        streets: listStreetLabels(roads, minChordLength),
+        streets: listStreetLabels(roads, isDetailed ? DETAILED_CHORDS : OVERVIEW_CHORDS),
         places: listPlaceLabels(listFeatures(vectorTile, "places")),
     };
 };

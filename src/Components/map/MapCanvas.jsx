@@ -4,11 +4,12 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { fitCamera, STREET_ZOOM, toPosition, toScreenPoint, zoomCamera } from "./layout/camera.js";
 import { layOutMarkers } from "./layout/markerLayout.js";
 import MapControls from "./MapControls.jsx";
-import MapDrawing, { MAX_BUNDLED_SHAPE_ZOOM } from "./MapDrawing.jsx";
+import MapDrawing from "./MapDrawing.jsx";
 import MapLegend from "./MapLegend.jsx";
 import MapMarker from "./MapMarker.jsx";
 import MovablePin from "./MovablePin.jsx";
 import MovingLayer from "./MovingLayer.jsx";
+import { describeTileStatus } from "./tiles/describeTileStatus.js";
 import { useMapTiles } from "./tiles/useMapTiles.js";
 import { useStreetCoverage } from "./tiles/useStreetTileStore.js";
 import { useMapCamera } from "./useMapCamera.js";
@@ -27,17 +28,6 @@ const listFittedPositions = ({ markers, route, pin, fallbackCenter }) => {
     ];
     const positions = candidateLists.find(list => list.length > 0) ?? markers;
     return positions.map(({ lat, lng }) => ({ lat, lng }));
-};
-
-const describeMissingStreets = ({ tiles, isLoading, hasFailed }, camera) => {
-    if (isLoading) {
-        return tiles.length === 0 ? "Loading map…" : null;
-    }
-    if (hasFailed) {
-        return "Streets here need a connection";
-    }
-    const isBlank = camera.zoom > MAX_BUNDLED_SHAPE_ZOOM && tiles.every(tile => tile.isBundled);
-    return isBlank ? "No streets here. Zoom out for towns." : null;
 };
 
 const MapCanvas = ({ content, size, isFullScreen, onToggleFullScreen }) => {
@@ -90,7 +80,9 @@ const MapCanvas = ({ content, size, isFullScreen, onToggleFullScreen }) => {
         onMoveEnd: commitCamera,
         onTap: movePin,
     });
-    const markerCaption = markers.find(marker => marker.id === captionedMarkerId)?.label;
+    const markerCaption = placements
+        .flatMap(placement => placement.markers)
+        .find(marker => marker.id === captionedMarkerId)?.label;
     const attributions = [
         mapTiles.tiles.some(tile => !tile.isBundled) && coverage?.attribution,
         mapTiles.tiles.some(tile => tile.isBundled) && BUNDLED_ATTRIBUTION,
@@ -138,7 +130,7 @@ const MapCanvas = ({ content, size, isFullScreen, onToggleFullScreen }) => {
             </GestureDetector>
             <MapLegend
                 camera={camera}
-                caption={markerCaption ?? describeMissingStreets(mapTiles, camera)}
+                caption={markerCaption ?? describeTileStatus(mapTiles, view)}
                 attributions={attributions.filter(Boolean)}
             />
             <MapControls

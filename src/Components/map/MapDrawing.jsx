@@ -4,24 +4,30 @@ import Svg, { G } from "react-native-svg";
 import { mapSizes } from "../../Config/mapTheme.js";
 import { sizes } from "../../Config/theme.js";
 import LabelLayer from "./LabelLayer.jsx";
-import { OVERSCAN, toScreenPoint } from "./layout/camera.js";
+import { MAX_BUNDLED_SHAPE_ZOOM, OVERSCAN, toScreenPoint } from "./layout/camera.js";
 import { layOutLabels } from "./layout/labelLayout.js";
 import { placeTile } from "./layout/tileLayout.js";
 import { getSymbolCenter } from "./MapMarker.jsx";
 import RouteLayer from "./RouteLayer.jsx";
 import TileLayer from "./TileLayer.jsx";
 
-/** Bundled coasts are accurate to a few kilometres, so closer in they could put a shop at sea. */
-export const MAX_BUNDLED_SHAPE_ZOOM = 10;
-
-const CONTROL_CENTERS_Y = [26, 70, 114];
+// The controls stand in a grid of touch targets, counted from the top right corner.
+const CONTROL_CELLS = [
+    { column: 0, row: 0 },
+    { column: 0, row: 1 },
+    { column: 0, row: 2 },
+    { column: 1, row: 0 },
+];
 const LEGEND_OFFSETS_X = [20, 50, 80, 110];
 
 const listObstacles = ({ placements, pin, view }) => {
     const { width, height } = view.size;
     const pinTip = pin && toScreenPoint(pin, view);
     const overlayPoints = [
-        ...CONTROL_CENTERS_Y.map(y => ({ x: width - sizes.touchTarget / 2, y })),
+        ...CONTROL_CELLS.map(({ column, row }) => ({
+            x: width - (column + 0.5) * sizes.touchTarget,
+            y: (row + 0.5) * sizes.touchTarget,
+        })),
         ...LEGEND_OFFSETS_X.flatMap(x => [x, width - x]).map(x => ({ x, y: height })),
         ...(pinTip ? [{ x: pinTip.x, y: pinTip.y - mapSizes.pinHeight / 2 }] : []),
     ];

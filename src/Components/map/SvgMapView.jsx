@@ -24,7 +24,7 @@ const MeasuredMap = ({ style, ...canvasProps }) => {
 
 const FullScreenMap = ({ content, onClose }) => {
     const { top, bottom, left, right } = useSafeAreaInsets();
-    const margins = { marginTop: top, marginBottom: bottom, marginLeft: left, marginRight: right };
+    const margins = { marginBottom: bottom, marginLeft: left, marginRight: right };
     // A marker's action opens a screen or a sheet, which this modal would cover.
     const closeBeforeAction = marker => ({
         ...marker,
@@ -45,6 +45,7 @@ const FullScreenMap = ({ content, onClose }) => {
         >
             {/* On Android a modal is a separate window, outside the app's gesture root. */}
             <GestureHandlerRootView style={styles.fullScreen}>
+                <View style={[styles.statusBar, { height: top }]} />
                 <MeasuredMap
                     isFullScreen
                     content={{ ...content, markers }}
@@ -78,5 +79,6 @@ const styles = StyleSheet.create({
         borderColor: colors.border,
     },
     map: { flex: 1, overflow: "hidden", backgroundColor: mapColors.land },
-    fullScreen: { flex: 1, backgroundColor: colors.brand },
+    fullScreen: { flex: 1, backgroundColor: mapColors.land },
+    statusBar: { backgroundColor: colors.brand },
 });

@@ -5,6 +5,8 @@ import { mapColors } from "../../Config/mapTheme.js";
 // The ground overlaps its neighbours slightly, so antialiasing leaves no seam.
 const GROUND_PATH_DATA = `M-4-4H${TILE_EXTENT + 4}V${TILE_EXTENT + 4}H-4Z`;
 const REFERENCE_ZOOM = 15;
+const WIDTH_GROWTH_PER_ZOOM = 1.55;
+const WIDTH_SCALE_RANGE = [0.16, 3];
 const CASING_WIDTH = 1.4;
 
 /** In painting order. An entry with a `width`, in points at the reference zoom, is a line. */
@@ -13,10 +15,10 @@ const PAINT_STEPS = [
     { style: "land", color: mapColors.land },
     { style: "builtUp", color: mapColors.builtUp },
     { style: "green", color: mapColors.green },
-    { style: "river", color: mapColors.river, width: 7 },
+    { style: "river", color: mapColors.river, width: 7, minWidth: 2, minZoom: 4 },
     { style: "water", color: mapColors.water },
     { style: "building", color: mapColors.building },
-    { style: "border", color: mapColors.border, width: 5 },
+    { style: "border", color: mapColors.border, width: 2, minWidth: 1 },
     { style: "rail", color: mapColors.rail, width: 2.5 },
     { style: "path", color: mapColors.path, width: 1.5, minZoom: 14 },
     { style: "minorRoad", color: mapColors.minorRoadCasing, width: 5, isCasing: true, minZoom: 13 },
@@ -27,11 +29,15 @@ const PAINT_STEPS = [
     { style: "highway", color: mapColors.highway, width: 11 },
 ];
 
-const getPaintProps = ({ color, width, isCasing }, zoom, tileScale) => {
+const getPaintProps = ({ color, width, minWidth = 0, isCasing }, zoom, tileScale) => {
     if (!width) {
         return { fill: color };
     }
-    const lineWidth = width * clamp(1.55 ** (zoom - REFERENCE_ZOOM), 0.16, 3);
+    const widthScale = clamp(
+        WIDTH_GROWTH_PER_ZOOM ** (zoom - REFERENCE_ZOOM),
+        ...WIDTH_SCALE_RANGE,
+    );
+    const lineWidth = Math.max(minWidth, width * widthScale);
     return {
         fill: "none",
         stroke: color,

@@ -8,6 +8,7 @@ import {
     Card,
     createSubmitHandler,
     DateField,
+    FormError,
     QueryState,
     Screen,
     showToast,
@@ -68,7 +69,12 @@ const AttendanceCorrection = ({ navigation, route: { params } }) => {
                 isDayFixed &&
                 [describeDate(date, "EEE d MMM"), personName].filter(Boolean).join(" · ")
             }
-            footer={<Button label="Save" disabled={!target} onPress={saveCorrection} />}
+            footer={
+                <>
+                    <FormError form={form} />
+                    <Button label="Save" disabled={!target} onPress={saveCorrection} />
+                </>
+            }
         >
             {!isDayFixed && (
                 <Card>

@@ -1,13 +1,5 @@
 import { useWatch } from "react-hook-form";
-import {
-    AppText,
-    BoundField,
-    Card,
-    Divider,
-    FormError,
-    Grid,
-    ValueRow,
-} from "../../Components/index.js";
+import { AppText, BoundField, Card, Divider, Grid, ValueRow } from "../../Components/index.js";
 import { parseTypedTime, previewMinutesWorked } from "./correctionForm.js";
 import CorrectionNotice from "./CorrectionNotice.jsx";
 import { describeHours, describeTime } from "./dayText.js";
@@ -26,7 +18,9 @@ const TimeField = ({ form, name, currentTimestamp, ...fieldProps }) => {
             inputMode="numeric"
             placeholder="HH:MM"
             maxLength={5}
-            hint={currentTimestamp ? `Now ${describeTime(currentTimestamp)}` : "None recorded"}
+            hint={
+                currentTimestamp ? `Currently ${describeTime(currentTimestamp)}` : "None recorded"
+            }
             onBlur={normalizeText}
             {...fieldProps}
         />
@@ -75,7 +69,7 @@ const CorrectionFields = ({ form, target }) => {
                     hint="Shown with your name in history and exports."
                 />
             </Card>
-            <FormError form={form} />
+
             {day?.corrections.map(correction => (
                 <CorrectionNotice key={correction.id} correction={correction} day={day} />
             ))}

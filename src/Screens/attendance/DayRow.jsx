@@ -27,13 +27,18 @@ const DayRow = ({ day, showName, onPress }) => {
 
     return (
         <ListCard
-            title={showName ? `${dateText} · ${day.userName}` : dateText}
+            title={dateText}
             tone={DAY_STATUS_TONES[day.status]}
             trailing={<DayStatusPills day={day} />}
             onPress={() => onPress(day)}
         >
             <Row>
                 <Column flex gap="none">
+                    {showName && (
+                        <AppText variant="label" color="brandText" numberOfLines={2}>
+                            {day.userName}
+                        </AppText>
+                    )}
                     <AppText variant="bodyLarge">{describeTimes(day)}</AppText>
                     <AppText variant="caption" color="textSecondary">
                         {describeWork(day)}

@@ -10,7 +10,9 @@ import {
 export const MIN_ZOOM = -1;
 export const MAX_ZOOM = 18;
 export const STREET_ZOOM = 16;
-export const REGION_ZOOM = 8.5;
+export const REGION_ZOOM = 8;
+/** Bundled coasts are accurate to a few kilometres, so closer in they could put a shop at sea. */
+export const MAX_BUNDLED_SHAPE_ZOOM = 10;
 /** The map is drawn this far past each edge of the viewport, so a drag reveals no gap. */
 export const OVERSCAN = 120;
 

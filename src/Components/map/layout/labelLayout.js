@@ -13,6 +13,8 @@ const MAX_CANDIDATE_COUNT = 400;
 const CHARACTER_WIDTH_EM = 0.58;
 const COLLISION_DIAMETER = 18;
 const EDGE_MARGIN = 8;
+// A name may overhang the straight part of its street, or few winding streets would be named.
+const MIN_SHARE_ON_STREET = 0.7;
 const STREET_FRACTIONS = [0.5, 0.15, 0.85];
 const PLACE_OFFSETS = [0, 24, -24];
 
@@ -36,7 +38,7 @@ const listStreetCandidates = (placedTile, [name, style, startX, startY, endX, en
     const start = toViewportPoint(placedTile, startX, startY);
     const end = toViewportPoint(placedTile, endX, endY);
     const width = getTextWidth(name, style);
-    const textFraction = width / getScreenDistance(start, end);
+    const textFraction = (width * MIN_SHARE_ON_STREET) / getScreenDistance(start, end);
     if (textFraction > 1) {
         return [];
     }

@@ -1,0 +1,11 @@
+import { startScreenServer, TEST_NOW } from "./browser.js";
+
+/** The accounts are months old, because a capture older than its account is flagged. */
+export const startEstablishedTeam = async (t, serverOptions) => {
+    const server = await startScreenServer(t, serverOptions);
+    server.clock.setNow("2027-02-01T00:00:00Z");
+    const supervisor = await server.createOrganisation({ name: "Grace Wanjiru" });
+    const rep = await server.createMember(supervisor, { name: "Rahim Uddin" });
+    server.clock.setNow(TEST_NOW);
+    return { server, supervisor, rep };
+};
