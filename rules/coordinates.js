@@ -8,7 +8,7 @@ const AXES = {
 const MAX_COORDINATE_TEXT_LENGTH = 100;
 const NO_POSITION = { lat: null, lng: null };
 // Spreadsheets write a value near the equator or the prime meridian with an exponent.
-const NUMBER = String.raw`(\d+(?:[.,]\d+)?(?:E-\d+)?)`;
+const NUMBER = String.raw`(\d+(?:[.,]\d+)?(?:E[+-]\d+)?)`;
 const ANGLE_PATTERN = new RegExp(
     `^([NSEW+-])? ?${NUMBER}(?: ?°(?: ?${NUMBER} ?'(?: ?${NUMBER} ?")?)?)? ?([NSEW])?$`,
 );
@@ -20,7 +20,7 @@ const normalizeSymbols = text =>
         .replace(/[′’‘]/g, "'")
         .replace(/[″”“]|''/g, '"')
         .replace(/[−–]/g, "-")
-        .replace(/[\s()]+/g, " ")
+        .replace(/\s+/g, " ")
         .trim();
 
 /** Returns decimal degrees from decimal or degrees-minutes-seconds `text`, or NaN. */
@@ -82,7 +82,7 @@ const findValidSplits = text =>
 
 /** Parses latitude and longitude from one `text`; returns the same shapes as parseCoordinates. */
 export const parseCoordinatePair = text => {
-    const normalized = normalizeSymbols(text);
+    const normalized = normalizeSymbols(text).replace(/^\((.*)\)$/, "$1");
     if (normalized === "" || /^0, ?0$/.test(normalized)) {
         return NO_POSITION;
     }

@@ -45,6 +45,9 @@ export const parseRow = (row, header, kind) => {
         values[field] = String(exactNumber ?? row.cells[index] ?? "");
         assertCellIntact(field, values[field], IMPORT_KINDS[kind].fields[field].label);
     }
+    if (/^(grand |sub)?total:?$/i.test(values.name) && !values.code && !values.address) {
+        throw new RowProblem("This row looks like a total, not a record.");
+    }
     if ("lat" in values || "lng" in values || "coordinates" in values) {
         Object.assign(values, parsePosition(values));
     }

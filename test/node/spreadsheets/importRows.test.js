@@ -12,6 +12,8 @@ const PROBLEM_ROWS = {
     "B,Stall,2.547E+11": /lost digits/,
     "B,#N/A": /spreadsheet error/,
     "B,Stall,,91,10": /outside -90 to 90/,
+    "B,Stall,,23.5,(1.5)": /not a coordinate/,
+    ",Total": /looks like a total/,
     "B,Stall,,23.5,": /both latitude and longitude/,
     "B,Stall,,,,nobody@example.com": /Nobody in your team/,
     "B,Stall,,,,,1": /not a weekday/,
