@@ -8,11 +8,11 @@ import {
     QueryState,
     RefreshErrorNotice,
     Screen,
+    StoredListPicker,
 } from "../../Components/index.js";
 import { useApi } from "../../stores/session.js";
 import { useStoredQuery } from "../../stores/storedQuery.js";
 import { useToday } from "../../stores/today.js";
-import ListPicker from "./ListPicker.jsx";
 import OverviewFigures from "./OverviewFigures.jsx";
 import OverviewSections from "./OverviewSections.jsx";
 
@@ -36,19 +36,23 @@ const Overview = () => {
                     onChange={updateFilters}
                 />
                 <Grid maxColumnCount={2}>
-                    <ListPicker
+                    <StoredListPicker
+                        compact
+                        hideLabel
                         listName="users"
                         label="Rep"
                         clearLabel="All reps"
                         value={filters.userId}
-                        onChange={user => updateFilters({ userId: user?.id })}
+                        onChange={userId => updateFilters({ userId })}
                     />
-                    <ListPicker
+                    <StoredListPicker
+                        compact
+                        hideLabel
                         listName="distributors"
                         label="Distributor"
                         clearLabel="All distributors"
                         value={filters.distributorId}
-                        onChange={distributor => updateFilters({ distributorId: distributor?.id })}
+                        onChange={distributorId => updateFilters({ distributorId })}
                     />
                 </Grid>
             </Column>

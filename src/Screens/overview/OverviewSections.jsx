@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { Bell, Clock, DollarSign, Package, Search, TrendingDown } from "react-native-feather";
 import { describeInteger } from "../../../rules/numbers.js";
-import { Grid } from "../../Components/index.js";
-import ListPicker from "./ListPicker.jsx";
+import { Grid, StoredListPicker } from "../../Components/index.js";
+import { useList } from "../../stores/lists.js";
 import { createStockOutLink } from "./reportLinks.js";
 import ReportSection from "./ReportSection.jsx";
 import ShelfShareSection from "./ShelfShareSection.jsx";
@@ -12,9 +12,13 @@ const MIN_SECTION_WIDTH = 320;
 const OverviewSections = ({ overview, filters }) => {
     const navigation = useNavigation();
     const { overdueFollowUps } = overview;
-    const openStockOuts = product =>
+    const products = useList("products");
+    const openStockOuts = productId =>
         navigation.push(
-            ...createStockOutLink(filters, { productId: product.id, productName: product.name }),
+            ...createStockOutLink(filters, {
+                productId,
+                productName: products.byId.get(productId).name,
+            }),
         );
 
     return (
@@ -26,7 +30,9 @@ const OverviewSections = ({ overview, filters }) => {
                 items={overview.outOfStock.items}
                 filters={filters}
             >
-                <ListPicker
+                <StoredListPicker
+                    compact
+                    hideLabel
                     listName="products"
                     label="Shops out of"
                     placeholder="Which shops are out of…"
