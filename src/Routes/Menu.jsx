@@ -7,7 +7,7 @@ import { colors, radii, sizes, spacing } from "../Config/theme.js";
 import { useUser } from "../stores/session.js";
 import { useUploadCounts } from "../stores/uploads.js";
 import MenuItem from "./MenuItem.jsx";
-import { FIELD_MENU_ITEMS, SUPERVISOR_MENU_ITEMS } from "./menuItems.js";
+import { DASHBOARD_MENU_ITEM, FIELD_MENU_ITEMS, SUPERVISOR_MENU_ITEMS } from "./menuItems.js";
 import { useSignOutConfirmation } from "./useSignOutConfirmation.js";
 
 const Menu = ({ activeScreen, onSelect, onClose }) => {
@@ -55,9 +55,10 @@ const Menu = ({ activeScreen, onSelect, onClose }) => {
                 </Row>
             </View>
             <ScrollView contentContainerStyle={styles.section}>
-                {FIELD_MENU_ITEMS.map(renderItem)}
-                {isSupervisor(user) && <Divider style={styles.divider} />}
+                {renderItem(DASHBOARD_MENU_ITEM)}
                 {isSupervisor(user) && SUPERVISOR_MENU_ITEMS.map(renderItem)}
+                {isSupervisor(user) && <Divider style={styles.divider} />}
+                {FIELD_MENU_ITEMS.map(renderItem)}
             </ScrollView>
             <Divider />
             <View style={styles.section}>

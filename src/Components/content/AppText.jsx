@@ -17,8 +17,9 @@ const AppText = ({
         {...(heading ? HEADING_PROPS : null)}
         {...textProps}
         style={[
-            typography[variant],
-            { color: colors[color], textAlign: align },
+            variantStyles[variant],
+            colorStyles[color],
+            align && { textAlign: align },
             flex && styles.flex,
             style,
         ]}
@@ -26,6 +27,12 @@ const AppText = ({
 );
 
 export default AppText;
+
+const variantStyles = StyleSheet.create(typography);
+
+const colorStyles = StyleSheet.create(
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
     flex: { flex: 1 },

@@ -43,7 +43,7 @@ const Button = ({
             aria-label={accessibilityLabel}
             aria-busy={isBusy}
             disabled={disabled}
-            onPress={isBusy ? undefined : runAction}
+            onPress={isBusy ? undefined : () => runAction()}
             style={[
                 styles.button,
                 compact && styles.compact,

@@ -14,7 +14,7 @@ const IconButton = ({ icon, label, onPress, color, tone, size, busy, disabled, s
             aria-label={label}
             aria-busy={isBusy}
             disabled={disabled}
-            onPress={isBusy ? undefined : runAction}
+            onPress={isBusy ? undefined : () => runAction()}
             style={[styles.button, { backgroundColor: tones[tone]?.tint }, style]}
         >
             {isBusy ? (

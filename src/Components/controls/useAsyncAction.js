@@ -11,13 +11,13 @@ export const useAsyncAction = action => {
     // A second tap can arrive before React renders `isPending`, so the guard is a ref.
     const isRunningRef = useRef(false);
 
-    const runAction = async () => {
+    const runAction = async (...parameters) => {
         if (isRunningRef.current) {
             return;
         }
         isRunningRef.current = true;
         try {
-            const result = action();
+            const result = action(...parameters);
             if (typeof result?.then === "function") {
                 setIsPending(true);
                 await result;

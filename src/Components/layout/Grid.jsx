@@ -2,6 +2,12 @@ import { Children, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { sizes, spacing } from "../../Config/theme.js";
 
+/** Evens out the rows: four cells in three columns become two rows of two. */
+const balanceColumnCount = (columnCount, cellCount) => {
+    const rowCount = Math.ceil(cellCount / columnCount);
+    return rowCount > 1 ? Math.ceil(cellCount / rowCount) : columnCount;
+};
+
 /** Lays out `children` in as many equal columns as fit; larger text gets fewer columns. */
 const Grid = ({ minItemWidth = 140, maxColumnCount = 4, gap = "sm", style, children }) => {
     const { width: windowWidth, fontScale } = useWindowDimensions();
@@ -11,7 +17,11 @@ const Grid = ({ minItemWidth = 140, maxColumnCount = 4, gap = "sm", style, child
     const fittingCount = Math.floor(
         (measuredWidth ?? estimatedWidth) / (minItemWidth * fontScale + gapSize),
     );
-    const columnCount = Math.max(1, Math.min(fittingCount, maxColumnCount));
+    const cells = Children.toArray(children);
+    const columnCount = balanceColumnCount(
+        Math.max(1, Math.min(fittingCount, maxColumnCount)),
+        cells.length,
+    );
     // Rounded down so that the widths of one row never add up to more than 100%.
     const cellStyle = { width: `${Math.floor(10000 / columnCount) / 100}%`, padding: gapSize / 2 };
 
@@ -20,7 +30,7 @@ const Grid = ({ minItemWidth = 140, maxColumnCount = 4, gap = "sm", style, child
             onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width || measuredWidth)}
             style={[styles.grid, { margin: -gapSize / 2 }, style]}
         >
-            {Children.toArray(children).map(child => (
+            {cells.map(child => (
                 <View key={child.key} style={cellStyle}>
                     {child}
                 </View>

@@ -15,7 +15,7 @@ import {
     Screen,
     useSchemaForm,
 } from "../../../Components/index.js";
-import { useUser } from "../../../stores/session.js";
+import { useConnection, useUser } from "../../../stores/session.js";
 import { getChangedValues } from "../getChangedValues.js";
 import StoredRecord from "../StoredRecord.jsx";
 import { useFormExit } from "../useFormExit.js";
@@ -36,6 +36,7 @@ const confirmOwnDemotion = () =>
 const PersonEditor = ({ user }) => {
     const isCurrentUser = useUser().id === user.id;
     const form = useSchemaForm(userUpdateSchema, { name: user.name, role: user.role });
+    const { refreshAll } = useConnection();
     const sendWrite = useSetupWrite();
     const exitForm = useFormExit(form);
 
@@ -49,6 +50,10 @@ const PersonEditor = ({ user }) => {
             getChangedValues(form.formState.defaultValues, values),
         );
         exitForm(`Saved ${values.name}`);
+        if (isCurrentUser) {
+            // The session holds its own copy of the name and the role.
+            await refreshAll();
+        }
     };
 
     return (
