@@ -5,6 +5,7 @@ import { setFollowUpDone } from "../../server/queries/followUps.js";
 import { storeMissedVisit } from "../../server/queries/missedVisits.js";
 import { storePhoto } from "../../server/queries/photos.js";
 import { updateRollups } from "../../server/queries/rollups.js";
+import { setLastContact } from "../../server/queries/users.js";
 import { generateWorkingDay } from "./generateWorkingDay.js";
 
 const storeWorkingDay = (
@@ -44,6 +45,8 @@ const storeWorkingDay = (
         storeMissedVisit(database, visit, upload);
         storePhotos([visit.photoKey], photoHashes.shelves, upload);
     }
+    const lastUploadAt = day.checkOutAt ?? audits.at(-1)?.submittedAt ?? day.checkInAt;
+    setLastContact(database, user.pk, new Date(lastUploadAt));
 };
 
 /**

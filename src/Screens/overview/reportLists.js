@@ -106,7 +106,7 @@ export const REPORT_LISTS = {
         describeItem: offer => ({
             title: describeOffer(offer),
             subtitle: `${describePrice(offer.minPrice)} to ${describePrice(offer.maxPrice)} · ${describeCount(offer.priceCount, "price")}`,
-            value: describePrice(offer.averagePrice),
+            value: offer.averagePrice.toFixed(2),
         }),
         getLink: (offer, filters) =>
             createFindingLink(
