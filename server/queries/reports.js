@@ -1,9 +1,12 @@
 // `filters` is {from, to, userId, distributorId}.
 import { getStatement } from "../database/connection.js";
 import { buildFilterCondition, getRecordParameters } from "./recordConditions.js";
-import { buildVisitScope } from "./visitFilters.js";
+import { buildVisitScope, NEWEST_VISIT_FIRST } from "./visitFilters.js";
 
 const HISTORY_ON_LAST_DATE = "history.from_date <= @to AND @to < history.to_date";
+
+// In ascending order, successive look-ups in an index by outlet hit the same pages.
+const serializePks = pks => JSON.stringify(pks.toSorted((first, second) => first - second));
 
 export const listDailyFacings = (database, caller, filters) => {
     const { source, condition, parameters } = buildVisitScope(database, "audits", caller, filters);
@@ -54,35 +57,33 @@ export const listOutletsByLastVisit = (database, outletPks, { to, offset, limit 
          LEFT JOIN distributors ON distributors.pk = history.distributor_pk
          LEFT JOIN users ON users.pk = history.user_pk
          ORDER BY page.last_date, page.outlet_pk`,
-    ).all({ outletPks: JSON.stringify(outletPks), to, offset, limit });
+    ).all({ outletPks: serializePks(outletPks), to, offset, limit });
 
 const selectFromPreviousAudit = column => `
-    SELECT ${column} FROM audits AS previous INDEXED BY audits_by_outlet
-    WHERE previous.outlet_pk = latest.outlet_pk
-      AND (previous.date, previous.visited_ms) < (latest.date, latest.visited_ms)
-    ORDER BY previous.date DESC, previous.visited_ms DESC LIMIT 1`;
+    SELECT visit.${column} FROM audits AS visit INDEXED BY audits_by_outlet
+    WHERE visit.outlet_pk = latest.outlet_pk
+      AND (visit.date, visit.visited_ms, visit.pk) < (latest.date, latest.visited_ms, latest.pk)
+    ORDER BY ${NEWEST_VISIT_FIRST} LIMIT 1`;
 
 /**
- * Returns each outlet's last audit in `filters` if its shelf share is below that of the outlet's
- * audit before it, largest fall first.
+ * Returns the last audit in `filters` of each of `outletPks` if its shelf share is below that of the
+ * outlet's audit before it, largest fall first.
  */
-export const listShelfShareDropAuditPks = (database, caller, filters) => {
-    const { source, condition, parameters } = buildVisitScope(database, "audits", caller, filters);
-    // SQLite takes the bare columns from the row that has the max().
-    return getStatement(
+export const listShelfShareDropAuditPks = (database, caller, filters, outletPks) =>
+    getStatement(
         database,
-        `WITH latest AS (
-             SELECT visit.pk, visit.outlet_pk, visit.date, visit.shelf_share,
-                    max(visit.visited_ms) AS visited_ms
-             FROM ${source} WHERE ${condition} GROUP BY visit.outlet_pk),
-         changes AS MATERIALIZED (
-             SELECT pk, shelf_share - (${selectFromPreviousAudit("shelf_share")}) AS change
-             FROM latest)
+        `WITH changes AS MATERIALIZED (
+             SELECT latest.pk,
+                    latest.shelf_share - (${selectFromPreviousAudit("shelf_share")}) AS change
+             FROM json_each(@outletPks) AS outlet
+             CROSS JOIN audits AS latest ON latest.pk = (
+                 SELECT visit.pk FROM audits AS visit INDEXED BY audits_by_outlet
+                 WHERE visit.outlet_pk = outlet.value AND ${buildFilterCondition("visit", filters)}
+                 ORDER BY ${NEWEST_VISIT_FIRST} LIMIT 1))
          SELECT pk FROM changes WHERE change < 0 ORDER BY change, pk`,
     )
         .pluck()
-        .all(parameters);
-};
+        .all(getRecordParameters(caller, { ...filters, outletPks: serializePks(outletPks) }));
 
 export const findPreviousAuditPk = (database, auditPk) =>
     getStatement(

@@ -20,11 +20,19 @@ export const loadCoverage = (database, caller, filters) => {
         ...listTerritoryOutletPks(database, caller, filters),
         ...visitedPks,
     ]);
-    return { outletPks, visitedPks, auditedPks, missedVisitCount: missedPks.length };
+    return {
+        caller,
+        filters,
+        outletPks,
+        visitedPks,
+        auditedPks,
+        missedVisitCount: missedPks.length,
+    };
 };
 
-/** Lists the outlets of `coverage`, longest unvisited first. `visited` is optional. */
-export const listCoverageOutlets = (database, coverage, { to, visited }, range) => {
+/** Lists the outlets of `coverage`, longest unvisited first. */
+export const listCoverageOutlets = (database, coverage, range) => {
+    const { to, visited } = coverage.filters;
     const { visitedPks } = coverage;
     const outletPks = [...coverage.outletPks].filter(
         pk => visited === undefined || visitedPks.has(pk) === visited,
@@ -48,19 +56,23 @@ const toOutletAuditItem = ({ id, outletId, outletName, distributorName, userName
     date,
 });
 
-export const listShelfShareDrops = (database, caller, filters, range) =>
-    selectRange(listShelfShareDropAuditPks(database, caller, filters), range, auditPk => {
-        const audit = getAuditItem(database, auditPk);
-        const previousAudit = getAuditItem(database, findPreviousAuditPk(database, auditPk));
-        return {
-            ...toOutletAuditItem(audit),
-            shelfShare: audit.shelfShare,
-            previousAuditId: previousAudit.id,
-            previousDate: previousAudit.date,
-            previousShelfShare: previousAudit.shelfShare,
-            change: audit.shelfShare - previousAudit.shelfShare,
-        };
-    });
+const toDropItem = (database, auditPk) => {
+    const audit = getAuditItem(database, auditPk);
+    const previousAudit = getAuditItem(database, findPreviousAuditPk(database, auditPk));
+    return {
+        ...toOutletAuditItem(audit),
+        shelfShare: audit.shelfShare,
+        previousAuditId: previousAudit.id,
+        previousDate: previousAudit.date,
+        previousShelfShare: previousAudit.shelfShare,
+        change: audit.shelfShare - previousAudit.shelfShare,
+    };
+};
+
+export const listShelfShareDrops = (database, { caller, filters, auditedPks }, range) => {
+    const auditPks = listShelfShareDropAuditPks(database, caller, filters, [...auditedPks]);
+    return selectRange(auditPks, range, auditPk => toDropItem(database, auditPk));
+};
 
 export const listStockOuts = (database, caller, filters, range) =>
     selectRange(listStockOutAuditPks(database, caller, filters), range, auditPk =>

@@ -37,12 +37,14 @@ const buildShelfFigures = (database, caller, filters) => {
             previousPercent: sumFacings(previousDays).percent,
             series: days.map(day => ({ ...day, ...sumFacings([day]) })),
         },
-        shelfShareDrops: listShelfShareDrops(database, caller, filters, TOP_ITEMS),
     };
 };
 
-const buildCoverageFigures = (database, caller, filters) => {
+const buildOutletFigures = async (database, caller, filters) => {
     const coverage = loadCoverage(database, caller, filters);
+    await yieldToEventLoop();
+    const longestUnvisited = listCoverageOutlets(database, coverage, TOP_ITEMS);
+    await yieldToEventLoop();
     return {
         missedVisitCount: coverage.missedVisitCount,
         coverage: {
@@ -51,7 +53,8 @@ const buildCoverageFigures = (database, caller, filters) => {
             auditedCount: coverage.auditedPks.size,
             percent: getPercent(coverage.visitedPks.size, coverage.outletPks.size),
         },
-        longestUnvisited: listCoverageOutlets(database, coverage, filters, TOP_ITEMS),
+        longestUnvisited,
+        shelfShareDrops: listShelfShareDrops(database, coverage, TOP_ITEMS),
     };
 };
 
@@ -113,7 +116,7 @@ export const buildOverview = async (database, caller, filters, today) => {
     return {
         from: filters.from,
         to: filters.to,
-        ...buildCoverageFigures(database, caller, filters),
+        ...(await buildOutletFigures(database, caller, filters)),
         ...shelfFigures,
         ...lineFigures,
         overdueFollowUps: buildOverdueFigure(database, caller, filters, today),

@@ -45,11 +45,11 @@ export const createReportsRouter = ({ database, writer, clock }) => {
         });
 
     addListRoute("/reports/outlets", outletReportSchema, (caller, filters, range) =>
-        listCoverageOutlets(database, loadCoverage(database, caller, filters), filters, range),
+        listCoverageOutlets(database, loadCoverage(database, caller, filters), range),
     );
 
     addListRoute("/reports/shelf-share-drops", reportFilterSchema, (caller, filters, range) =>
-        listShelfShareDrops(database, caller, filters, range),
+        listShelfShareDrops(database, loadCoverage(database, caller, filters), range),
     );
 
     addListRoute("/reports/stock-outs", stockOutFilterSchema, (caller, filters, range) =>

@@ -7,7 +7,7 @@ import { startReportFixture } from "../../support/reportFixture.js";
 
 // Single-row tables, and the intermediate results of a query. Any other name is a growing table.
 const SCANNABLE_SOURCES =
-    /^SCAN (database_identity|rollup_progress|latest|changes|page|CONSTANT ROW|\(subquery-\d+\)|\w+ VIRTUAL TABLE)( |$)/;
+    /^SCAN (database_identity|rollup_progress|changes|page|CONSTANT ROW|\(subquery-\d+\)|\w+ VIRTUAL TABLE)( |$)/;
 // SQLite builds an automatic index by scanning the table.
 const isFullScan = step =>
     (step.startsWith("SCAN") && !SCANNABLE_SOURCES.test(step)) || step.includes("AUTOMATIC");
