@@ -9,11 +9,6 @@ import { scheduleOnRN } from "react-native-worklets";
 import { panCamera, zoomCamera } from "./layout/camera.js";
 
 const TOUCH_SLOP = 10;
-// A drag that begins vertically is left to the screen's scroll view.
-const EMBEDDED_PAN_LIMITS = {
-    activeOffsetX: [-TOUCH_SLOP, TOUCH_SLOP],
-    failOffsetY: [-TOUCH_SLOP, TOUCH_SLOP],
-};
 
 /** Moves `liveCamera` on the UI thread, and calls `onMoveEnd(camera)` when the last finger lifts. */
 export const useMapGestures = ({ liveCamera, size, isFullScreen, canTap, onMoveEnd, onTap }) => {
@@ -37,8 +32,11 @@ export const useMapGestures = ({ liveCamera, size, isFullScreen, canTap, onMoveE
         );
     };
 
+    // Within a screen, a drag that begins vertically is left to the scroll view.
+    const directionThreshold = isFullScreen ? undefined : [-TOUCH_SLOP, TOUCH_SLOP];
     const panGesture = usePanGesture({
-        ...(isFullScreen ? null : EMBEDDED_PAN_LIMITS),
+        activeOffsetX: directionThreshold,
+        failOffsetY: directionThreshold,
         averageTouches: true,
         onActivate,
         onDeactivate,
