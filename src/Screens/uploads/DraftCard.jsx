@@ -25,7 +25,6 @@ const DraftCard = ({ draft }) => {
             title={draft.outletName}
             subtitle={`Started ${describeTimestamp(draft.startedAt)}`}
             tone="neutral"
-            label={`Resume draft of ${draft.outletName}`}
             onPress={() => navigation.navigate("AuditWizard", { auditId: draft.id })}
             actions={
                 <IconButton

@@ -10,7 +10,8 @@ const DISCARD_RECORD_QUESTION = {
 };
 const DISCARD_PHOTOS_QUESTION = {
     title: "Stop trying?",
-    message: "The record stays on the server. Your supervisor will see which photos never arrived.",
+    message:
+        "The failed photos are removed from this phone. The record stays on the server and shows that they never arrived.",
     confirmLabel: "Stop trying",
     destructive: true,
 };

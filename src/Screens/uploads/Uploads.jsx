@@ -9,6 +9,7 @@ import {
     List,
     Notice,
     Screen,
+    showToast,
 } from "../../Components/index.js";
 import { spacing } from "../../Config/theme.js";
 import { useDrafts } from "../../stores/audits.js";
@@ -20,7 +21,7 @@ const SECTIONS = {
     failed: { title: "Needs your attention", hint: "These are not sent again until you decide." },
     queued: {
         title: "Waiting to send",
-        hint: "Safe on this phone. Sent while the app is open and has signal.",
+        hint: "Safe on this phone. Sent while the app is open.",
     },
     draft: {
         title: "Drafts",
@@ -71,12 +72,20 @@ const Uploads = () => {
     const drafts = useDrafts();
     const hasQueuedUploads = items.some(upload => upload.uploadState === "queued");
 
+    // Without signal the attempt fails at once and the cards look unchanged.
+    const handleSendNow = () => {
+        sendNow();
+        showToast("Trying to send now.", { tone: "brand" });
+    };
+
     return (
         <Screen
             title="Uploads"
             scroll={false}
             footer={
-                hasQueuedUploads && <Button label="Send now" icon={UploadCloud} onPress={sendNow} />
+                hasQueuedUploads && (
+                    <Button label="Send now" icon={UploadCloud} onPress={handleSendNow} />
+                )
             }
         >
             <List
