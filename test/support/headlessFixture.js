@@ -8,12 +8,8 @@ import { startTeamServer } from "./testServer.js";
 export const START_TIME = new Date(2027, 3, 14, 9);
 export const START_DATE = "2027-04-14";
 
-export const launchHeadlessPhone = async (server, account, options) => {
-    const phone = createHeadlessPhone({
-        serverUrl: server.url,
-        now: server.clock.getNow(),
-        ...options,
-    });
+export const launchHeadlessPhone = async (server, account, now = server.clock.getNow()) => {
+    const phone = createHeadlessPhone({ serverUrl: server.url, now });
     await phone.relaunch();
     await phone.signIn(account);
     return phone;
