@@ -1,26 +1,9 @@
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
+import { DEFAULT_SETTINGS } from "./defaultSettings.js";
 import { launchConfig } from "./launchConfig.js";
 
 const STORAGE_KEY = `device-settings:${launchConfig.runId}`;
-
-const DEFAULT_SETTINGS = {
-    position: null,
-    accuracy: 20,
-    positionAgeMs: 0,
-    isMocked: false,
-    isLocationEnabled: true,
-    hasLocationPermission: true,
-    hasCameraPermission: true,
-    isCameraBroken: false,
-    isPhotoDamaged: false,
-    isStorageFull: false,
-    isAirplaneMode: false,
-    canOpenLinks: true,
-    clockOffsetMs: 0,
-    fontScale: 1,
-    mapStyle: "drawn",
-};
 
 /** The simulated hardware state, shared through localStorage by the app and the dev panel. */
 export const settingsStore = createStore(

@@ -35,7 +35,7 @@ body {
     max-height: calc(100vh - 52px);
     border: 10px solid #14181d;
     border-radius: 40px;
-    background: #14181d;
+    background: #fafafa;
     box-shadow: 0 18px 40px rgb(13 40 80 / 25%);
 }
 
@@ -60,7 +60,7 @@ body {
     height: 4px;
     margin: 8px auto 4px;
     border-radius: 2px;
-    background: #c9ced4;
+    background: #14181d;
 }
 
 /* Wide enough for the panel to stay beside the phone and scroll by itself. */

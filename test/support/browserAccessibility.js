@@ -32,3 +32,13 @@ export const findAccessibilityViolations = async page => {
         nodes.map(node => `${id}: ${node.failureSummary.replace(/\s+/g, " ")} ${node.html}`),
     );
 };
+
+/** Returns the strings on `page` outside a Text component. A browser draws them; a phone cannot. */
+export const findUnwrappedText = page =>
+    page.evaluate(() =>
+        // react-native-web gives every outermost Text a dir attribute.
+        [...document.querySelectorAll("body :not(script, [dir], [dir] *, svg *, dialog *)")]
+            .flatMap(element => [...element.childNodes])
+            .filter(node => node.nodeType === Node.TEXT_NODE)
+            .map(node => node.textContent),
+    );

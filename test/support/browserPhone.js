@@ -1,6 +1,6 @@
 import assert from "node:assert/strict";
 import path from "node:path";
-import { findAccessibilityViolations } from "./browserAccessibility.js";
+import { findAccessibilityViolations, findUnwrappedText } from "./browserAccessibility.js";
 
 const VISIBLE = { visible: true };
 
@@ -174,6 +174,12 @@ export class Phone {
 
     async assertAccessible() {
         assert.deepEqual(await findAccessibilityViolations(this.page), []);
+        const unwrappedText = await findUnwrappedText(this.page);
+        assert.deepEqual(
+            unwrappedText,
+            [],
+            `Strings outside <Text>: ${JSON.stringify(unwrappedText)}`,
+        );
     }
 
     /** Writes `name`.png to SCREENSHOT_DIR, if that variable is set. */
