@@ -12,6 +12,15 @@ test("a supervisor's Dashboard leads first to the team", async t => {
     await phone.assertAccessible();
 });
 
+test("a supervisor's Dashboard counts the team's check-ins and visits", async t => {
+    const scenario = await createRepScenario(t, { outlets: [{}, {}], hasOpenDay: true });
+    await scenario.storeAudit(scenario.outlets[0]);
+    const phone = await openPhone(t, { server: scenario.server, account: scenario.supervisor });
+
+    await phone.getByRole("button", "1 Started of 1 person").waitFor();
+    await phone.getByRole("button", "1 Team visits 2 planned").waitFor();
+});
+
 test("the Dashboard reports an upload that the server rejected", async t => {
     const { server, openRepPhone } = await createRepScenario(t);
     server.addFault({ type: "reject", method: "POST", path: "/attendance" });

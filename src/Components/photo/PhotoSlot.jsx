@@ -14,6 +14,7 @@ import CameraModal from "./CameraModal.jsx";
 import PhotoThumbnail from "./PhotoThumbnail.jsx";
 
 const SLOT_HEIGHT = 160;
+const PHOTO_HEIGHT = 260;
 const COMPACT_SLOT_HEIGHT = 64;
 
 const EmptySlot = ({ label, error, disabled, disabledReason, compact, onPress }) => (
@@ -41,7 +42,7 @@ const FilledSlot = ({ label, photoKey, compact, onRetake, onRemove }) => (
         <PhotoThumbnail
             photoKey={photoKey}
             label={label}
-            size={compact ? COMPACT_SLOT_HEIGHT : SLOT_HEIGHT}
+            size={compact ? COMPACT_SLOT_HEIGHT : PHOTO_HEIGHT}
             style={!compact && styles.largePhoto}
         />
         <Row style={!compact && styles.overlaidActions}>
@@ -117,6 +118,6 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: spacing.sm,
     },
-    largePhoto: { width: "100%", height: "auto", aspectRatio: 4 / 3, borderRadius: radii.panel },
+    largePhoto: { width: "100%", borderRadius: radii.panel },
     overlaidActions: { position: "absolute", right: spacing.sm, bottom: spacing.sm },
 });

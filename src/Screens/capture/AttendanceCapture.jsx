@@ -1,5 +1,5 @@
 import { Moon } from "react-native-feather";
-import { EmptyState, Screen, showToast } from "../../Components/index.js";
+import { EmptyState, Screen } from "../../Components/index.js";
 import { useTodayAttendance } from "../../stores/today.js";
 import AttendanceForm from "./AttendanceForm.jsx";
 import DaySummary from "./DaySummary.jsx";
@@ -11,7 +11,6 @@ const AttendanceCapture = ({ navigation, route }) => {
     const handleDayStarted = () => {
         // A second tap during the transition must not close the screen underneath as well.
         if (navigation.isFocused()) {
-            showToast("Your day has started.");
             navigation.goBack();
         }
     };

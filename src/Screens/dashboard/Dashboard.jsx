@@ -1,7 +1,9 @@
+import { useQueryClient } from "@tanstack/react-query";
 import { isSupervisor } from "../../../rules/accounts.js";
 import { Screen } from "../../Components/index.js";
 import { useUser } from "../../stores/session.js";
 import { useWorkspace } from "../../stores/syncContext.js";
+import { useTodayAttendance } from "../../stores/today.js";
 import { useDayPlan } from "../plan/useDayPlan.js";
 import { QuickActions, SupervisorActions } from "./ActionTiles.jsx";
 import AttendanceCard from "./AttendanceCard.jsx";
@@ -10,14 +12,35 @@ import DayFigures from "./DayFigures.jsx";
 import DueFollowUps from "./DueFollowUps.jsx";
 import PlanCard from "./PlanCard.jsx";
 import SetupNotice from "./SetupNotice.jsx";
+import TeamFigures from "./TeamFigures.jsx";
 
-const DayProgress = () => {
-    const user = useUser();
+const DayProgress = ({ showEmptyPlan }) => {
     const plan = useDayPlan();
     return (
         <>
-            {(!isSupervisor(user) || plan.assignedCount > 0) && <PlanCard plan={plan} />}
+            {(showEmptyPlan || plan.assignedCount > 0) && <PlanCard plan={plan} />}
             <DayFigures plan={plan} />
+        </>
+    );
+};
+
+const RepSections = () => (
+    <>
+        <AttendanceCard />
+        <DayProgress showEmptyPlan />
+    </>
+);
+
+// The supervisor's own plan needs the organisation's whole outlet list, so it waits for a check-in.
+const SupervisorSections = () => {
+    const { day } = useTodayAttendance();
+    return (
+        <>
+            <SetupNotice />
+            <SupervisorActions />
+            <TeamFigures />
+            <AttendanceCard />
+            {day ? <DayProgress /> : <DayFigures />}
         </>
     );
 };
@@ -25,20 +48,21 @@ const DayProgress = () => {
 const Dashboard = () => {
     const user = useUser();
     const { refreshAll } = useWorkspace();
+    const queryClient = useQueryClient();
+    const refreshDashboard = () =>
+        Promise.all([refreshAll(), queryClient.invalidateQueries({ queryKey: ["team"] })]);
 
     return (
-        <Screen menu title={`Hello, ${user.name}`} subtitle={user.orgName} onRefresh={refreshAll}>
+        <Screen
+            menu
+            title={`Hello, ${user.name}`}
+            subtitle={user.orgName}
+            onRefresh={refreshDashboard}
+        >
             <DashboardNotices />
-            {isSupervisor(user) && (
-                <>
-                    <SetupNotice />
-                    <SupervisorActions />
-                </>
-            )}
-            <AttendanceCard />
-            <DayProgress />
-            <DueFollowUps />
+            {isSupervisor(user) ? <SupervisorSections /> : <RepSections />}
             <QuickActions />
+            <DueFollowUps />
         </Screen>
     );
 };

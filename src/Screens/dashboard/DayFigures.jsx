@@ -89,10 +89,11 @@ const FollowUpsFigure = () => {
     );
 };
 
+/** Without a `plan`, the figures of the user's own visits are omitted. */
 const DayFigures = ({ plan }) => (
-    <Grid minItemWidth={136}>
-        <VisitsFigure />
-        <OutletsFigure plan={plan} />
+    <Grid minItemWidth={136} maxColumnCount={plan ? 4 : 2}>
+        {plan && <VisitsFigure />}
+        {plan && <OutletsFigure plan={plan} />}
         <UploadsFigure />
         <FollowUpsFigure />
     </Grid>

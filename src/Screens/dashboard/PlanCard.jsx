@@ -23,7 +23,7 @@ const PlanContent = ({ plan }) => {
     }
     return (
         <>
-            <PlanProgress plan={plan} />
+            <PlanProgress plan={plan} caption={!day && "Order set at check-in"} />
             {(!day || isOpen) && (
                 <NextStop
                     stop={nextStop}

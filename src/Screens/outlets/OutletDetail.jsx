@@ -30,6 +30,7 @@ const OutletDetail = ({ navigation, route }) => {
                             onPress: () => navigation.navigate("AuditHistory", { outletId }),
                         }}
                     />
+                    <OutletFollowUps outletId={outletId} />
                 </StoredListState>
             </Screen>
         );

@@ -14,19 +14,20 @@ import { useVisitStates } from "./useVisitStates.js";
 const getSearchValues = outlet => [outlet.name, outlet.code, outlet.ownerName];
 
 // Memoised because its parent renders again for each GPS position.
-const OutletList = memo(({ outlets, origin, onTouchStart, onRefresh }) => {
+const OutletList = memo(({ outlets, origin, hasLocationFailed, onTouchStart, onRefresh }) => {
     const visitStates = useVisitStates();
     const sortedOutlets = useMemo(() => sortByDistance(outlets, origin), [outlets, origin]);
+    const distanceOrigin = hasLocationFailed ? null : origin;
 
     const renderOutlet = useCallback(
         ({ item: outlet }) => (
             <OutletCard
                 outlet={outlet}
-                distanceText={describeDistance(getDistanceMeters(origin, outlet))}
+                distanceText={describeDistance(getDistanceMeters(distanceOrigin, outlet))}
                 visitState={visitStates.get(outlet.id)}
             />
         ),
-        [origin, visitStates],
+        [distanceOrigin, visitStates],
     );
 
     return (
@@ -54,6 +55,7 @@ const Outlets = () => {
                 <OutletList
                     outlets={outlets.items}
                     origin={sortOrigin.origin}
+                    hasLocationFailed={sortOrigin.locationFix.status === "failed"}
                     onTouchStart={sortOrigin.lockOrder}
                     onRefresh={outlets.refresh}
                 />

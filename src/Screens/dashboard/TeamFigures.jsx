@@ -1,0 +1,54 @@
+import { useNavigation } from "@react-navigation/native";
+import { MapPin, UserCheck } from "react-native-feather";
+import { describeCount, describeInteger } from "../../../rules/numbers.js";
+import { getTeam } from "../../Api/reports.js";
+import { FigureCard, Grid } from "../../Components/index.js";
+import { useApi } from "../../stores/session.js";
+import { useStoredQuery } from "../../stores/storedQuery.js";
+import { useToday } from "../../stores/today.js";
+
+const describeTeam = members => {
+    const describeTotal = field =>
+        describeInteger(members.reduce((total, member) => total + member[field], 0));
+    const startedCount = members.filter(member => member.status !== "notStarted").length;
+    return {
+        started: {
+            value: describeInteger(startedCount),
+            caption: `of ${describeCount(members.length, "person", "people")}`,
+        },
+        visited: {
+            value: describeTotal("visitedCount"),
+            caption: `${describeTotal("plannedCount")} planned`,
+        },
+    };
+};
+
+const TeamFigures = () => {
+    const navigation = useNavigation();
+    const api = useApi();
+    const today = useToday();
+    const { data: team, error } = useStoredQuery({
+        queryKey: ["team", today],
+        queryFn: ({ signal }) => getTeam(api, today, { signal }),
+    });
+    const unknownFigure = { value: "—", caption: error ? "Not available" : "Loading…" };
+    const { started = unknownFigure, visited = unknownFigure } = team
+        ? describeTeam(team.items)
+        : {};
+    const openTeam = () => navigation.navigate("Team");
+
+    return (
+        <Grid minItemWidth={136} maxColumnCount={2}>
+            <FigureCard icon={UserCheck} label="Started" onPress={openTeam} {...started} />
+            <FigureCard
+                icon={MapPin}
+                tone="teal"
+                label="Team visits"
+                onPress={openTeam}
+                {...visited}
+            />
+        </Grid>
+    );
+};
+
+export default TeamFigures;
