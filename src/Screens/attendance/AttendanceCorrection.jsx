@@ -12,6 +12,7 @@ import {
     QueryState,
     Screen,
     showToast,
+    StoredListPicker,
     useSchemaForm,
     useUnsavedChangesGuard,
 } from "../../Components/index.js";
@@ -20,7 +21,6 @@ import { useApi } from "../../stores/session.js";
 import { useToday } from "../../stores/today.js";
 import CorrectionFields from "./CorrectionFields.jsx";
 import { createCorrectionFormSchema, createCorrectionTarget } from "./correctionForm.js";
-import PersonField from "./PersonField.jsx";
 
 const EMPTY_VALUES = { checkInAt: "", checkOutAt: "", reason: "" };
 
@@ -78,7 +78,12 @@ const AttendanceCorrection = ({ navigation, route: { params } }) => {
         >
             {!isDayFixed && (
                 <Card>
-                    <PersonField value={userId} onChange={setUserId} />
+                    <StoredListPicker
+                        listName="users"
+                        label="Person"
+                        value={userId}
+                        onChange={setUserId}
+                    />
                     <DateField label="Date" value={date} maximumDate={today} onChange={setDate} />
                 </Card>
             )}

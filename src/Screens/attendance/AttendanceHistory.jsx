@@ -3,13 +3,19 @@ import { Calendar, Plus } from "react-native-feather";
 import { isSupervisor } from "../../../rules/accounts.js";
 import { describeDate, getMonthRange } from "../../../rules/dates.js";
 import ExportButton from "../../Components/ExportButton.jsx";
-import { EmptyState, HeaderButton, Notice, PagedList, Screen } from "../../Components/index.js";
+import {
+    EmptyState,
+    HeaderButton,
+    Notice,
+    PagedList,
+    Screen,
+    StoredListPicker,
+} from "../../Components/index.js";
 import { useUser } from "../../stores/session.js";
 import { useToday } from "../../stores/today.js";
 import DayRow from "./DayRow.jsx";
 import MonthPicker from "./MonthPicker.jsx";
 import MonthTotals from "./MonthTotals.jsx";
-import PersonField from "./PersonField.jsx";
 import { useAttendanceDays } from "./useAttendance.js";
 
 const getMonthOfDate = date => {
@@ -62,7 +68,10 @@ const AttendanceHistory = ({ navigation, route }) => {
             toolbar={
                 <>
                     {canSeeTeam && (
-                        <PersonField
+                        <StoredListPicker
+                            listName="users"
+                            label="Person"
+                            compact
                             hideLabel
                             clearLabel="Everyone"
                             value={userId}

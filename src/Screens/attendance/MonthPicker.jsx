@@ -22,6 +22,7 @@ const listYearOptions = currentMonth => {
 const MonthPicker = ({ value, currentMonth, onChange }) => (
     <Row>
         <PickerField
+            compact
             hideLabel
             label="Month"
             options={MONTH_OPTIONS}
@@ -30,6 +31,7 @@ const MonthPicker = ({ value, currentMonth, onChange }) => (
             style={styles.month}
         />
         <PickerField
+            compact
             hideLabel
             label="Year"
             options={listYearOptions(currentMonth)}

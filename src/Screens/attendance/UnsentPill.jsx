@@ -2,7 +2,7 @@ import { AlertCircle, UploadCloud } from "react-native-feather";
 import { Pill } from "../../Components/index.js";
 
 const PILLS = {
-    queued: { label: "Queued", tone: "brand", icon: UploadCloud },
+    queued: { label: "Queued", tone: "warning", icon: UploadCloud },
     failed: { label: "Failed", tone: "error", icon: AlertCircle },
 };
 
