@@ -4,12 +4,16 @@ import NoMatchesState from "./NoMatchesState.jsx";
 import SearchBox from "./SearchBox.jsx";
 import { useSearch } from "./useSearch.js";
 
-/** `filters` is an element, or a function that receives the matching items and returns one. */
+/**
+ * `filters` stays fixed under the search box. `header` scrolls with the rows; it is an element, or
+ * a function that receives the matching items and returns one.
+ */
 const SearchList = ({
     items,
     getSearchValues,
     searchLabel = "Search",
     filters,
+    header,
     empty,
     ...listProps
 }) => {
@@ -26,12 +30,13 @@ const SearchList = ({
                         onChange={setSearchText}
                         count={results.length}
                     />
-                    {typeof filters === "function" ? filters(results) : filters}
+                    {filters}
                 </Toolbar>
             ) : null}
             <List
                 ref={listRef}
                 data={results}
+                header={typeof header === "function" ? header(results) : header}
                 empty={hasItems ? <NoMatchesState /> : empty}
                 {...listProps}
             />

@@ -42,9 +42,18 @@ const SetupOutlets = ({ navigation, route }) => {
     // Android's back button leaves selection mode before it leaves the screen.
     usePreventRemove(outletIds.length > 0, endSelection);
 
-    const renderFilters = matches => (
+    const renderListHeader = matches => (
         <>
             <OutletFilters filters={filters} onChange={setFilters} />
+            {!isSelecting && (
+                <Button
+                    compact
+                    variant="secondary"
+                    icon={CheckSquare}
+                    label="Assign or set visit days"
+                    onPress={startSelection}
+                />
+            )}
             {isSelecting && matches.length > 0 && (
                 <Checkbox
                     label={`Select all ${describeInteger(matches.length)}`}
@@ -90,18 +99,7 @@ const SetupOutlets = ({ navigation, route }) => {
                         items={outlets}
                         getSearchValues={definition.getSearchValues}
                         searchLabel="Search outlets"
-                        filters={renderFilters}
-                        header={
-                            !isSelecting && (
-                                <Button
-                                    compact
-                                    variant="secondary"
-                                    icon={CheckSquare}
-                                    label="Assign or set visit days"
-                                    onPress={startSelection}
-                                />
-                            )
-                        }
+                        header={renderListHeader}
                         renderItem={renderOutlet}
                         empty={
                             <EmptyState
