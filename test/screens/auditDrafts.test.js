@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createAuditScenario, openWizard, waitForUploadedAudit } from "../support/auditScenario.js";
 import { advanceToReview, advanceToStep, fillShelf, submitAudit } from "../support/auditWizard.js";
-import { tapDialogButton } from "../support/navigation.js";
+import { openMenuItem, tapDialogButton } from "../support/navigation.js";
 import { openOutlet } from "../support/workingDay.js";
 
 const JUICE = "Mango Juice 1 L";
@@ -52,6 +52,21 @@ test("a draft keeps the count and name of a product that is deleted", async t =>
 
     const [line] = (await waitForUploadedAudit(scenario)).stock;
     assert.deepEqual([line.productName, line.shelfQty], [JUICE, 5]);
+});
+
+test("the draft of a deleted outlet opens from the history under the outlet's name", async t => {
+    const scenario = await createAuditScenario(t);
+    const phone = await openWizard(t, scenario);
+    await phone.tap("Save Draft");
+    await phone.waitForText("Resume Draft");
+    await scenario.supervisor.delete(`/outlets/${scenario.outlet.id}`);
+    await phone.relaunch();
+    await phone.waitForText("No outlets assigned yet");
+
+    await openMenuItem(phone, "Audit History");
+    await phone.tap(/Tap to finish it/);
+
+    await phone.getByRole("heading", scenario.outlet.name).waitFor();
 });
 
 test("deleting a draft lets the outlet be audited afresh", async t => {

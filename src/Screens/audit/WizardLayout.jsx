@@ -18,7 +18,7 @@ import { useWizardExit } from "./useWizardExit.js";
 import VisitFixRecorder from "./VisitFixRecorder.jsx";
 import { useWizard } from "./wizardContext.js";
 import WizardFooter from "./WizardFooter.jsx";
-import WizardProgress from "./WizardProgress.jsx";
+import WizardProgress, { MAX_FIXED_FONT_SCALE } from "./WizardProgress.jsx";
 
 const STEP_COMPONENTS = [
     ShelfStep,
@@ -77,7 +77,11 @@ const WizardLayout = ({ outlet }) => {
                         />
                     )}
                     <Touchable disabled={isLocked} onPress={saveAndExit} style={styles.saveButton}>
-                        <AppText variant="bodyStrong" color="onBrand" maxFontSizeMultiplier={1.2}>
+                        <AppText
+                            variant="bodyStrong"
+                            color="onBrand"
+                            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                        >
                             Save Draft
                         </AppText>
                     </Touchable>

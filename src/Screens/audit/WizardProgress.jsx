@@ -7,6 +7,9 @@ import { useWizard } from "./wizardContext.js";
 
 const STEP_COUNT = WIZARD_STEPS.length;
 
+/** Text that does not scroll grows only this much, so a field still fits above the keyboard. */
+export const MAX_FIXED_FONT_SCALE = 1.2;
+
 const WizardProgress = () => {
     const stepIndex = useWizard(state => state.form.stepIndex);
     const auditId = useWizard(state => state.draft.id);
@@ -32,13 +35,19 @@ const WizardProgress = () => {
                 ))}
             </View>
             <Row aria-live="polite">
-                <AppText heading flex variant="heading">
+                <AppText
+                    heading
+                    flex
+                    variant="heading"
+                    maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
+                >
                     {step?.title ?? "Review and submit"}
                 </AppText>
                 {step && (
                     <AppText
                         variant="caption"
                         color="textSecondary"
+                        maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
                     >{`Step ${stepIndex + 1} of ${STEP_COUNT}`}</AppText>
                 )}
             </Row>

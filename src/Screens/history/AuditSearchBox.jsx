@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 import { SearchBox } from "../../Components/index.js";
 
-const SEARCH_DEBOUNCE_MS = 200;
+const SEARCH_DEBOUNCE_MS = 400;
 
 /** Holds the typed text itself, so a keystroke renders no row and sends no request. */
 const AuditSearchBox = ({ initialText, onSearch }) => {

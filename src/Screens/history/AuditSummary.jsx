@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { Image } from "react-native-feather";
 import { isSupervisor } from "../../../rules/accounts.js";
 import { AUDIT_STATUS_LABELS } from "../../../rules/audit.js";
@@ -39,6 +40,18 @@ const PositionCard = ({ audit }) => {
             {showsMap && <VisitMap visit={audit} />}
             {isSupervisor(user) && <AdoptPinButton audit={audit} />}
         </Card>
+    );
+};
+
+const RejectionNotice = ({ error }) => {
+    const navigation = useNavigation();
+    return (
+        <Notice
+            tone="error"
+            title="Not accepted"
+            message={error?.message}
+            action={{ label: "Open Uploads", onPress: () => navigation.navigate("Uploads") }}
+        />
     );
 };
 
@@ -90,9 +103,7 @@ const AuditSummary = ({ audit }) => (
                 message="It is sent by itself when the server can be reached."
             />
         )}
-        {audit.status === "failed" && (
-            <Notice tone="error" title="Not accepted" message={audit.error?.message} />
-        )}
+        {audit.status === "failed" && <RejectionNotice error={audit.error} />}
         {/* MissingPhotoNotice replaces the photosPending flag, and names the photos. */}
         <FlagNotices flags={audit.flags.filter(flag => flag !== "photosPending")} />
         <MissingPhotoNotice audit={audit} />

@@ -1,8 +1,12 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { compareAudits } from "../../../rules/compare.js";
+import { buildAuditBody } from "../../../src/Screens/audit/form/auditBody.js";
+import { getStepIndex } from "../../../src/Screens/audit/form/wizardSteps.js";
 import { filterAuditRows, mergeAuditRows } from "../../../src/Screens/history/auditRows.js";
 import { buildComparisonItems } from "../../../src/Screens/history/compare/comparisonItems.js";
+import { buildSectionItems } from "../../../src/Screens/history/sections/sectionItems.js";
+import { buildValidForm } from "../../support/auditForm.js";
 
 const buildRow = (id, date, overrides) => ({
     id,
@@ -85,4 +89,13 @@ test('a product counted once reads "not checked" on the other side', () => {
 
     const { older, newer, differenceText } = row.measures[0];
     assert.deepEqual([older.text, newer.text, differenceText], ["not checked", "0", null]);
+});
+
+test("a long step of the detail lists every line once it is expanded", () => {
+    const stock = Array.from({ length: 2000 }, (_, index) => buildStockLine(`Item ${index}`, 1));
+    const audit = { ...buildAuditBody(buildValidForm()), stock };
+    const countStockItems = expandedStepIndexes =>
+        buildSectionItems(audit, expandedStepIndexes).filter(item => item.type === "stock").length;
+
+    assert.deepEqual([countStockItems([]), countStockItems([getStepIndex("stock")])], [8, 2000]);
 });

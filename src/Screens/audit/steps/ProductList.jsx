@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { Package } from "react-native-feather";
 import { describeDate } from "../../../../rules/dates.js";
 import { describeInteger } from "../../../../rules/numbers.js";
@@ -14,6 +15,9 @@ import { useSelectOnFocus } from "../fields/useSelectOnFocus.js";
 import { listFilledRows } from "../form/auditForm.js";
 import { useWizard } from "../wizardContext.js";
 
+// Rows are costly to mount; this keeps the next one ready to take the focus.
+const DRAW_DISTANCE = 180;
+
 const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
     const checkedCount = useWizard(state => listFilledRows(state.form, sectionName).length);
     return (
@@ -27,6 +31,18 @@ const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
         </AppText>
     );
 };
+
+// Memoised, so that a keystroke in the search box is painted before the list is filtered.
+const ProductRows = memo(({ sectionName, totalCount, lastVisit, ...listProps }) => (
+    <List
+        drawDistance={DRAW_DISTANCE}
+        header={
+            <CheckedCount sectionName={sectionName} totalCount={totalCount} lastVisit={lastVisit} />
+        }
+        empty={<NoMatchesState />}
+        {...listProps}
+    />
+));
 
 /** `search` is the result of useProductSearch; `products` is the stored list behind it. */
 const ProductList = ({ sectionName, products, lastVisit, search, renderItem }) => {
@@ -55,18 +71,13 @@ const ProductList = ({ sectionName, products, lastVisit, search, renderItem }) =
                     {...selectionProps}
                 />
             </Toolbar>
-            <List
+            <ProductRows
                 ref={listRef}
                 data={results}
                 renderItem={renderItem}
-                header={
-                    <CheckedCount
-                        sectionName={sectionName}
-                        totalCount={totalCount}
-                        lastVisit={lastVisit}
-                    />
-                }
-                empty={<NoMatchesState />}
+                sectionName={sectionName}
+                totalCount={totalCount}
+                lastVisit={lastVisit}
             />
         </>
     );

@@ -1,7 +1,10 @@
 import { useEffect, useMemo, useRef } from "react";
 import { useSearch } from "../../../Components/index.js";
+import { useProgressiveItems } from "../../../Components/lists/useProgressiveItems.js";
 import { listAuditProducts } from "../form/checklistItems.js";
 import { useWizard, useWizardStore } from "../wizardContext.js";
+
+const INITIAL_ROW_COUNT = 2;
 
 const getProductSearchValues = product => [product.name, product.sku];
 
@@ -14,7 +17,8 @@ export const useProductSearch = (sectionName, { products, lastVisit }) => {
         return listAuditProducts({ products: products.items, lastVisit, rows });
     }, [store, sectionName, products.items, lastVisit]);
     const search = useSearch(items, getProductSearchValues);
-    const { results, setSearchText, listRef } = search;
+    const { setSearchText, listRef } = search;
+    const results = useProgressiveItems(search.results, INITIAL_ROW_COUNT);
 
     const scrollRequest = useWizard(state => state.scrollRequest);
     const handledRequestRef = useRef(null);
@@ -32,5 +36,5 @@ export const useProductSearch = (sectionName, { products, lastVisit }) => {
         listRef.current?.scrollToIndex({ index });
     }, [scrollRequest, results, setSearchText, listRef]);
 
-    return { ...search, totalCount: items.length };
+    return { ...search, results, totalCount: items.length };
 };

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
 import { describeInteger } from "../../../../rules/numbers.js";
 import { AppText, Button, Column, List, Pill, Row } from "../../../Components/index.js";
+import { useProgressiveItems } from "../../../Components/lists/useProgressiveItems.js";
 import PhotoThumbnail from "../../../Components/photo/PhotoThumbnail.jsx";
 import { sizes, spacing } from "../../../Config/theme.js";
 import CardSlice from "../CardSlice.jsx";
@@ -9,6 +10,7 @@ import { buildSectionItems } from "./sectionItems.js";
 import { StockTableHeader, StockTableRow } from "./StockTable.jsx";
 
 const THUMBNAIL_SIZE = 80;
+const INITIAL_ITEM_COUNT = 2;
 
 const renderPhoto = ({ key, label, uploaded }) => (
     <PhotoThumbnail
@@ -94,6 +96,7 @@ const AuditSectionList = ({ audit, onEditStep, ...listProps }) => {
         () => buildSectionItems(audit, expandedStepIndexes),
         [audit, expandedStepIndexes],
     );
+    const visibleItems = useProgressiveItems(items, INITIAL_ITEM_COUNT);
     const renderItem = useCallback(
         ({ item }) => {
             const Item = ITEM_COMPONENTS[item.type];
@@ -113,7 +116,7 @@ const AuditSectionList = ({ audit, onEditStep, ...listProps }) => {
     );
     return (
         <List
-            data={items}
+            data={visibleItems}
             renderItem={renderItem}
             getItemType={getItemType}
             ItemSeparatorComponent={null}
