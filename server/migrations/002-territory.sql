@@ -79,7 +79,9 @@ CREATE TABLE outlet_history (
 ) STRICT;
 CREATE INDEX outlet_history_by_date ON outlet_history (org_pk, to_date);
 CREATE INDEX outlet_history_by_outlet ON outlet_history (outlet_pk);
-CREATE INDEX outlet_history_by_user ON outlet_history (user_pk, end_revision);
+CREATE INDEX outlet_history_by_user ON outlet_history (
+    user_pk, end_revision, weekday_mask, from_date, to_date, outlet_pk
+);
 
 CREATE TABLE products (
     pk INTEGER PRIMARY KEY,

@@ -40,7 +40,8 @@ CREATE TABLE attendance_corrections (
 CREATE INDEX attendance_corrections_by_day ON attendance_corrections (day_pk);
 
 -- audits and missed_visits share their columns up to received_at and their index names, so the
--- same queries filter both. distributor_pk is the outlet's distributor when the record arrived.
+-- same queries filter both. distributor_pk is the outlet's distributor when the record arrived,
+-- and flags is the JSON array of the flag codes that were fixed then.
 CREATE TABLE audits (
     pk INTEGER PRIMARY KEY,
     id TEXT NOT NULL UNIQUE,
@@ -57,8 +58,7 @@ CREATE TABLE audits (
     accuracy REAL,
     mocked INTEGER NOT NULL,
     distance_m INTEGER,
-    off_site INTEGER,
-    clock_skewed INTEGER NOT NULL,
+    flags TEXT NOT NULL,
     received_at TEXT NOT NULL,
     submitted_at TEXT NOT NULL,
     shelf_our_facings INTEGER NOT NULL,
@@ -71,12 +71,12 @@ CREATE TABLE audits (
 -- The columns after pk let searches and reports run on the index alone.
 CREATE INDEX audits_by_org ON audits (
     org_pk, date, visited_ms, pk,
-    outlet_pk, distributor_pk, shelf_our_facings, shelf_total_facings, shelf_share
+    outlet_pk, distributor_pk, shelf_our_facings, shelf_total_facings
 );
 CREATE INDEX audits_by_outlet ON audits (outlet_pk, date, visited_ms, pk, org_pk, shelf_share);
 CREATE INDEX audits_by_user ON audits (user_pk, date, visited_ms);
 CREATE INDEX audits_by_distributor ON audits (distributor_pk, date, visited_ms);
-CREATE INDEX audits_by_day ON audits (day_pk);
+CREATE INDEX audits_by_day ON audits (day_pk, visited_ms, outlet_pk, flags);
 
 -- Each column is a JSON array of lines; queries/auditLines.js defines the format.
 CREATE TABLE audit_lines (
@@ -105,8 +105,7 @@ CREATE TABLE missed_visits (
     accuracy REAL,
     mocked INTEGER NOT NULL,
     distance_m INTEGER,
-    off_site INTEGER,
-    clock_skewed INTEGER NOT NULL,
+    flags TEXT NOT NULL,
     received_at TEXT NOT NULL,
     reason TEXT NOT NULL,
     note TEXT NOT NULL,
@@ -118,7 +117,10 @@ CREATE INDEX missed_visits_by_org ON missed_visits (
 CREATE INDEX missed_visits_by_outlet ON missed_visits (outlet_pk, date, visited_ms);
 CREATE INDEX missed_visits_by_user ON missed_visits (user_pk, date, visited_ms);
 CREATE INDEX missed_visits_by_distributor ON missed_visits (distributor_pk, date, visited_ms);
-CREATE INDEX missed_visits_by_day ON missed_visits (day_pk);
+CREATE INDEX missed_visits_by_day ON missed_visits (day_pk, visited_ms, outlet_pk, flags);
+
+-- A search of visits also matches deleted outlets, which outlets_by_name omits.
+CREATE INDEX deleted_outlets_by_name ON outlets (org_pk, search_text) WHERE deleted = 1;
 
 CREATE TABLE follow_ups (
     audit_pk INTEGER PRIMARY KEY REFERENCES audits,

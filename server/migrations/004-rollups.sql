@@ -1,5 +1,5 @@
 -- These tables are derived from the audits with pk <= rollup_progress.last_audit_pk. To rebuild
--- them, empty daily_summaries and stock_outs and set last_audit_pk to 0.
+-- them, empty the other three and set last_audit_pk to 0.
 CREATE TABLE rollup_progress (last_audit_pk INTEGER NOT NULL) STRICT;
 INSERT INTO rollup_progress (last_audit_pk) VALUES (0);
 
@@ -10,6 +10,14 @@ CREATE TABLE daily_summaries (
     summary TEXT NOT NULL,
     PRIMARY KEY (org_pk, date)
 ) STRICT;
+
+-- What each audit found; reports/findings.js defines the findings and their subjects.
+CREATE TABLE audit_findings (
+    audit_pk INTEGER NOT NULL,
+    finding TEXT NOT NULL,
+    subject ANY NOT NULL,
+    PRIMARY KEY (finding, audit_pk, subject)
+) STRICT, WITHOUT ROWID;
 
 -- One row for each product whose latest count at an outlet, made in audit_pk, was out of stock.
 CREATE TABLE stock_outs (

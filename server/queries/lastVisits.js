@@ -4,7 +4,7 @@ import { createCatalogue, LINES_JOIN } from "./auditReads.js";
 
 const MAX_PAGE_AUDIT_COUNT = 200;
 // A stock line is about eight times as long in the response as in storage.
-const MAX_PAGE_STORED_LENGTH = 100_000;
+const MAX_PAGE_STORED_LENGTH = 40_000;
 
 /** A cursor is the `[pk, id]` of an audit. After a restore they may not match: start again. */
 const resolveCursorPk = (database, caller, cursor) => {

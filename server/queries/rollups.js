@@ -3,8 +3,14 @@
 import { getStatement } from "../database/connection.js";
 import { addAuditToSummary } from "../reports/summary.js";
 import { LINES_JOIN } from "./auditReads.js";
+import { insertFindings } from "./findings.js";
 import { updateStockOuts } from "./stockOuts.js";
-import { getDailySummary, saveDailySummary, SUMMARY_COLUMNS } from "./summaries.js";
+import {
+    decodeReportAudit,
+    getDailySummary,
+    REPORT_AUDIT_COLUMNS,
+    saveDailySummary,
+} from "./summaries.js";
 
 export const ROLLUP_BATCH_SIZE = 200;
 
@@ -21,12 +27,12 @@ export const countPendingRollupBatches = database => {
 const listPendingAudits = database =>
     getStatement(
         database,
-        `SELECT ${SUMMARY_COLUMNS}, visit.org_pk AS orgPk, visit.outlet_pk AS outletPk,
-                visit.received_at AS receivedAt
-         FROM audits AS visit ${LINES_JOIN}
+        `SELECT ${REPORT_AUDIT_COLUMNS} FROM audits AS visit ${LINES_JOIN}
          WHERE visit.pk > (SELECT last_audit_pk FROM rollup_progress)
          ORDER BY visit.pk LIMIT ${ROLLUP_BATCH_SIZE}`,
-    ).all();
+    )
+        .all()
+        .map(decodeReportAudit);
 
 export const applyRollupBatch = database => {
     const audits = listPendingAudits(database);
@@ -42,6 +48,7 @@ export const applyRollupBatch = database => {
         }
         addAuditToSummary(daysByKey.get(key).summary, audit);
         updateStockOuts(database, audit);
+        insertFindings(database, audit);
     }
     daysByKey.forEach(day => saveDailySummary(database, day));
     getStatement(database, "UPDATE rollup_progress SET last_audit_pk = ?").run(audits.at(-1).pk);

@@ -4,8 +4,7 @@ import { decodeLines } from "./auditLines.js";
 import { LINES_JOIN } from "./auditReads.js";
 import { getRecordParameters, joinConditions } from "./recordConditions.js";
 
-const listCountedLines = audit =>
-    decodeLines(audit, "stock").filter(line => line.shelfQty !== null);
+const isCounted = line => line.shelfQty !== null;
 
 // A count cannot be later than its upload, so a clock set years ahead does not stay the latest.
 const getCountTimeMs = audit => Math.min(audit.visitedMs, Date.parse(audit.receivedAt));
@@ -22,7 +21,8 @@ const findRecountedProductPks = (database, audit) => {
     )
         .all(audit.outletPk, audit.date, countTimeMs, audit.pk)
         .filter(other => getCountTimeMs(other) > countTimeMs);
-    return new Set(laterAudits.flatMap(listCountedLines).map(line => line.productPk));
+    const lines = laterAudits.flatMap(row => decodeLines(row, "stock"));
+    return new Set(lines.filter(isCounted).map(line => line.productPk));
 };
 
 /** Applies the stock counts of `audit` to its outlet. A product that it did not count is unchanged. */
@@ -41,8 +41,8 @@ export const updateStockOuts = (database, audit) => {
         database,
         "DELETE FROM stock_outs WHERE outlet_pk = ? AND product_pk = ?",
     );
-    for (const line of listCountedLines(audit)) {
-        if (recountedPks.has(line.productPk)) {
+    for (const line of audit.stock) {
+        if (!isCounted(line) || recountedPks.has(line.productPk)) {
             continue;
         }
         if (isOutOfStock(line)) {

@@ -1,20 +1,31 @@
 import { getStatement } from "../database/connection.js";
 import { createSummary, deserializeSummary, serializeSummary } from "../reports/summary.js";
+import { decodeLines } from "./auditLines.js";
 import { LINES_JOIN } from "./auditReads.js";
 import { iterateVisitBatches } from "./visitFilters.js";
-import { CAPTURE_FLAG_COLUMNS } from "./visitReads.js";
 
-const SCAN_COLUMNS = `visit.pk, visit.date, visit.visited_ms AS visitedMs, ${CAPTURE_FLAG_COLUMNS}`;
+export const REPORT_AUDIT_COLUMNS = `
+    visit.pk, visit.org_pk AS orgPk, visit.outlet_pk AS outletPk, visit.date,
+    visit.visited_ms AS visitedMs, visit.received_at AS receivedAt, visit.flags,
+    placements, competitors, stock, damages, promos`;
 
-export const SUMMARY_LIST_NAMES = ["placements", "competitors", "stock", "damages", "promos"];
-export const SUMMARY_COLUMNS = [SCAN_COLUMNS, ...SUMMARY_LIST_NAMES].join(", ");
+/** `row` has REPORT_AUDIT_COLUMNS. */
+export const decodeReportAudit = row => ({
+    ...row,
+    flags: JSON.parse(row.flags),
+    placements: decodeLines(row, "placements"),
+    competitors: decodeLines(row, "competitors"),
+    stock: decodeLines(row, "stock"),
+    damages: decodeLines(row, "damages"),
+    promos: decodeLines(row, "promos"),
+});
 
-/** Yields batches of audits, newest first, with only their flags and the lines in `listNames`. */
-export const iterateAuditLineBatches = (database, caller, filters, { listNames, after }) => {
-    const columns = [SCAN_COLUMNS, ...listNames].join(", ");
-    const selection = { table: "audits", columns, joins: LINES_JOIN };
-    return iterateVisitBatches(database, selection, caller, filters, after);
-};
+export function* iterateReportAuditBatches(database, caller, filters) {
+    const selection = { table: "audits", columns: REPORT_AUDIT_COLUMNS, joins: LINES_JOIN };
+    for (const rows of iterateVisitBatches(database, selection, caller, filters)) {
+        yield rows.map(decodeReportAudit);
+    }
+}
 
 export const getDailySummary = (database, { orgPk, date }) => {
     const sql = "SELECT summary FROM daily_summaries WHERE org_pk = ? AND date = ?";

@@ -1,20 +1,23 @@
 import { getStatement } from "../database/connection.js";
 import { toWeekdays } from "./territoryDefinitions.js";
-import { VISIT_FLAG_COLUMNS } from "./visitReads.js";
 
 /** Returns the outlets that were assigned to a user on `date`. Each `id` is the outlet's pk. */
-export const listAssignedOutlets = (database, { userPk, date }) =>
-    getStatement(
+export const listAssignedOutlets = (database, { userPk, date }) => {
+    const schedules = getStatement(
         database,
         `SELECT weekday_mask AS weekdayMask, json_group_array(outlet_pk) AS outletPks
          FROM outlet_history
          WHERE user_pk = @userPk AND from_date <= @date AND @date < to_date GROUP BY weekday_mask`,
-    )
-        .all({ userPk, date })
-        .flatMap(({ weekdayMask, outletPks }) => {
-            const visitWeekdays = toWeekdays(weekdayMask);
-            return JSON.parse(outletPks).map(id => ({ id, visitWeekdays }));
-        });
+    ).all({ userPk, date });
+    const outlets = [];
+    for (const { weekdayMask, outletPks } of schedules) {
+        const visitWeekdays = toWeekdays(weekdayMask);
+        for (const id of JSON.parse(outletPks)) {
+            outlets.push({ id, visitWeekdays });
+        }
+    }
+    return outlets;
+};
 
 /** Returns the open follow-ups due by `date`. Each `outletId` is the outlet's pk. */
 export const listDueFollowUps = (database, { orgPk, date }) =>
@@ -24,17 +27,40 @@ export const listDueFollowUps = (database, { orgPk, date }) =>
          WHERE org_pk = ? AND done = 0 AND due_date <= ?`,
     ).all(orgPk, date);
 
-const selectVisits = (table, type) => `
-    SELECT '${type}' AS type, visit.outlet_pk AS outletPk, visit.visited_at AS at,
-           ${VISIT_FLAG_COLUMNS}
-    FROM ${table} AS visit WHERE visit.day_pk = @dayPk`;
+const selectPendingPhoto = table => `
+    SELECT 1 FROM pending_photos CROSS JOIN ${table} AS visit ON visit.id = record_id
+    WHERE pending_photos.user_pk = @userPk AND visit.day_pk = @dayPk`;
 
-/** Returns a day's visits in no order, without the joins that `listDayVisits` makes. */
-export const listVisitActivity = (database, dayPk) =>
-    getStatement(
-        database,
-        `${selectVisits("audits", "audit")} UNION ALL ${selectVisits("missed_visits", "missed")}`,
-    ).all({ dayPk });
+const SELECT_VISIT_TOTALS = `
+    SELECT json_group_array(outlet_pk) AS outletPks,
+           json_group_array(json(flags)) FILTER (WHERE flags <> '[]') AS flagLists,
+           EXISTS (${selectPendingPhoto("audits")})
+               OR EXISTS (${selectPendingPhoto("missed_visits")}) AS hasPendingPhoto
+    FROM (SELECT outlet_pk, flags FROM audits WHERE day_pk = @dayPk
+          UNION ALL
+          SELECT outlet_pk, flags FROM missed_visits WHERE day_pk = @dayPk)`;
 
-export const getOutletName = (database, outletPk) =>
-    getStatement(database, "SELECT name FROM outlets WHERE pk = ?").get(outletPk).name;
+/** Returns the outlet pks and the flags of a day's visits. Either may hold repeats. */
+export const getVisitTotals = (database, { dayPk, userPk }) => {
+    const row = getStatement(database, SELECT_VISIT_TOTALS).get({ dayPk, userPk });
+    const storedFlags = JSON.parse(row.flagLists).flat();
+    return {
+        outletPks: JSON.parse(row.outletPks),
+        flags: row.hasPendingPhoto ? [...storedFlags, "photosPending"] : storedFlags,
+    };
+};
+
+const selectLastFix = (table, type) => `
+    SELECT '${type}' AS type, visit.visited_at AS at, visit.lat, visit.lng, outlets.name AS place
+    FROM ${table} AS visit CROSS JOIN outlets ON outlets.pk = visit.outlet_pk
+    WHERE visit.day_pk = ? AND instr(visit.flags, '"noFix"') = 0
+    ORDER BY visit.visited_ms DESC LIMIT 1`;
+
+const LAST_FIX_QUERIES = [
+    selectLastFix("audits", "audit"),
+    selectLastFix("missed_visits", "missed"),
+];
+
+/** Returns a day's last audit and last missed visit that have a position. */
+export const listLastVisitFixes = (database, dayPk) =>
+    LAST_FIX_QUERIES.flatMap(sql => getStatement(database, sql).all(dayPk));

@@ -2,6 +2,7 @@
 import { isSupervisor } from "../../rules/accounts.js";
 import { getStatement } from "../database/connection.js";
 import { iterateBatches } from "./batches.js";
+import { buildFindingCondition, getFindingParameters } from "./findings.js";
 import {
     buildRecordCondition,
     getRecordParameters,
@@ -21,11 +22,16 @@ export const NEWEST_VISIT_FIRST = "visit.date DESC, visit.visited_ms DESC, visit
 
 export const getVisitSortKey = row => [row.date, row.visitedMs, row.pk];
 
+const selectMatches = (table, deleted) => `
+    SELECT pk FROM ${table}
+    WHERE org_pk = @orgPk AND deleted = ${deleted} AND instr(search_text, @q) > 0`;
+
+// Current and deleted rows are in separate partial indexes.
 const searchTable = (database, table, { orgPk, q }) =>
     getStatement(
         database,
-        `SELECT count(*) AS count, json_group_array(pk) AS pks FROM ${table}
-         WHERE org_pk = @orgPk AND instr(search_text, @q) > 0`,
+        `SELECT count(*) AS count, json_group_array(pk) AS pks
+         FROM (${selectMatches(table, 0)} UNION ALL ${selectMatches(table, 1)})`,
     ).get({ orgPk, q });
 
 const buildSearch = (database, query) => {
@@ -59,8 +65,13 @@ export const buildVisitScope = (database, table, caller, filters) => {
         condition: joinConditions([
             buildRecordCondition("visit", caller, filters),
             search?.condition,
+            filters.finding && buildFindingCondition(filters),
         ]),
-        parameters: getRecordParameters(caller, { ...filters, ...search?.parameters }),
+        parameters: getRecordParameters(caller, {
+            ...filters,
+            ...search?.parameters,
+            ...getFindingParameters(filters),
+        }),
     };
 };
 
@@ -82,10 +93,10 @@ export const listVisitRows = (database, { table, columns, joins }, caller, filte
     ).all(after ?? [], { ...scope.parameters, limit });
 };
 
-/** Yields all rows of `selection` after the sort key `after` in batches, newest first. */
-export const iterateVisitBatches = (database, selection, caller, filters, after) => {
+/** Yields all rows of `selection` in batches, newest first. */
+export const iterateVisitBatches = (database, selection, caller, filters) => {
     const listBatch = page => listVisitRows(database, selection, caller, filters, page);
-    return iterateBatches(listBatch, getVisitSortKey, after);
+    return iterateBatches(listBatch, getVisitSortKey);
 };
 
 export const findVisitRow = (database, { table, columns, joins }, caller, id) =>

@@ -1,5 +1,4 @@
 // Reads the columns that audits and missed visits share. The table's alias is always `visit`.
-import { hasPosition } from "../../rules/geo.js";
 import { getStatement } from "../database/connection.js";
 import { selectPendingPhotoKeys } from "./photos.js";
 
@@ -9,38 +8,22 @@ export const VISIT_JOINS = `
     JOIN outlets ON outlets.pk = visit.outlet_pk
     LEFT JOIN distributors ON distributors.pk = visit.distributor_pk`;
 
-export const CAPTURE_FLAG_COLUMNS = `
-    visit.lat, visit.lng, visit.mocked, visit.off_site AS offSite,
-    visit.clock_skewed AS clockSkewed`;
-
-export const VISIT_FLAG_COLUMNS = `
-    ${CAPTURE_FLAG_COLUMNS}, ${selectPendingPhotoKeys("visit")} AS pendingPhotoKeys`;
-
 export const VISIT_COLUMNS = `
     visit.pk, visit.id, visit.date, visit.visited_at AS visitedAt, visit.visited_ms AS visitedMs,
-    visit.accuracy, visit.distance_m AS distanceM, visit.received_at AS receivedAt,
+    visit.lat, visit.lng, visit.accuracy, visit.mocked, visit.distance_m AS distanceM,
+    visit.flags, visit.received_at AS receivedAt,
     users.id AS userId, users.name AS userName, day.id AS attendanceDayId,
     outlets.id AS outletId, outlets.name AS outletName, outlets.code AS outletCode,
     outlets.lat AS outletLat, outlets.lng AS outletLng,
     distributors.id AS distributorId, distributors.name AS distributorName,
-    ${VISIT_FLAG_COLUMNS}`;
-
-/** Returns the flags that were fixed on arrival. `row` has CAPTURE_FLAG_COLUMNS. */
-export const listCaptureFlags = row =>
-    [
-        row.offSite && "offSite",
-        !hasPosition(row) && "noFix",
-        row.mocked && "mockedLocation",
-        row.clockSkewed && "clockSkew",
-    ].filter(Boolean);
+    ${selectPendingPhotoKeys("visit")} AS pendingPhotoKeys`;
 
 export const listPendingPhotoKeys = row => JSON.parse(row.pendingPhotoKeys);
 
-/** `row` has VISIT_FLAG_COLUMNS. */
-export const listVisitFlags = row =>
-    listPendingPhotoKeys(row).length > 0
-        ? [...listCaptureFlags(row), "photosPending"]
-        : listCaptureFlags(row);
+const listVisitFlags = row => {
+    const storedFlags = JSON.parse(row.flags);
+    return listPendingPhotoKeys(row).length > 0 ? [...storedFlags, "photosPending"] : storedFlags;
+};
 
 /** Returns the shared API fields of `row`, which has VISIT_COLUMNS, followed by `ownFields`. */
 export const toVisitItem = (row, ownFields) => ({
@@ -61,7 +44,7 @@ export const toVisitItem = (row, ownFields) => ({
     accuracy: row.accuracy,
     mocked: Boolean(row.mocked),
     distanceM: row.distanceM,
-    offSite: row.offSite === null ? null : Boolean(row.offSite),
+    offSite: row.distanceM === null ? null : JSON.parse(row.flags).includes("offSite"),
     receivedAt: row.receivedAt,
     flags: listVisitFlags(row),
     ...ownFields,

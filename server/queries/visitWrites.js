@@ -1,7 +1,7 @@
 // A visit is an audit or a missed visit. This module stores the columns that they share.
 import { isSupervisor } from "../../rules/accounts.js";
 import { getCaptureDate } from "../../rules/dates.js";
-import { evaluateGeofence } from "../../rules/geo.js";
+import { evaluateGeofence, hasPosition } from "../../rules/geo.js";
 import { getStatement } from "../database/connection.js";
 import { createFieldError } from "../errors.js";
 import { detectClockSkew } from "./clockSkew.js";
@@ -9,11 +9,11 @@ import { wasOutletAssignedTo } from "./outletHistory.js";
 
 export const VISIT_INSERT_COLUMNS = `
     id, org_pk, user_pk, day_pk, outlet_pk, distributor_pk, date, visited_at, visited_ms,
-    lat, lng, accuracy, mocked, distance_m, off_site, clock_skewed, received_at`;
+    lat, lng, accuracy, mocked, distance_m, flags, received_at`;
 
 export const VISIT_INSERT_PARAMETERS = `
     @id, @orgPk, @userPk, @dayPk, @outletPk, @distributorPk, @date, @visitedAt, @visitedMs,
-    @lat, @lng, @accuracy, @mocked, @distanceM, @offSite, @clockSkewed, @receivedAt`;
+    @lat, @lng, @accuracy, @mocked, @distanceM, @flags, @receivedAt`;
 
 /** Deleted and reassigned outlets qualify, because the visit may predate the change. */
 const getVisitedOutlet = (database, user, outletId) => {
@@ -50,6 +50,12 @@ export const resolveVisitValues = (database, { visit, timestamps }, upload) => {
     const [visitedAt] = timestamps;
     const outlet = getVisitedOutlet(database, user, visit.outletId);
     const { distanceM, offSite } = evaluateGeofence(visit, outlet);
+    const flags = [
+        offSite && "offSite",
+        !hasPosition(visit) && "noFix",
+        visit.mocked && "mockedLocation",
+        detectClockSkew(timestamps, upload) && "clockSkew",
+    ].filter(Boolean);
     return {
         id: visit.id,
         orgPk: user.orgPk,
@@ -65,8 +71,7 @@ export const resolveVisitValues = (database, { visit, timestamps }, upload) => {
         accuracy: visit.accuracy,
         mocked: Number(visit.mocked),
         distanceM,
-        offSite: offSite === null ? null : Number(offSite),
-        clockSkewed: Number(detectClockSkew(timestamps, upload)),
+        flags: JSON.stringify(flags),
         receivedAt: receivedAt.toISOString(),
     };
 };

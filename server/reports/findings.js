@@ -1,65 +1,25 @@
-// Selects the audits behind a figure of the overview.
-import { setImmediate as yieldToEventLoop } from "node:timers/promises";
+// A finding links an audit to a figure of the overview. Its subject narrows it to one row of that
+// figure: a product's pk, a competitor's price key, or NO_SUBJECT.
 import { isOutOfStock } from "../../rules/auditLines.js";
-import { decodeLines } from "../queries/auditLines.js";
-import { createCatalogue } from "../queries/auditReads.js";
-import { iterateAuditLineBatches } from "../queries/summaries.js";
-import { listCaptureFlags } from "../queries/visitReads.js";
 import { getPriceKey } from "./summary.js";
 
-const matchesProduct = (line, { productId, getProduct }) =>
-    !productId || getProduct(line.productPk).id === productId;
+const NO_SUBJECT = "";
 
-const matchesCompetitor = (line, { brand, product }) =>
-    !brand || getPriceKey(line) === getPriceKey({ brand, product });
+const toSubjects = isFound => (isFound ? [NO_SUBJECT] : []);
+const listProductPks = (lines, predicate) => lines.filter(predicate).map(line => line.productPk);
 
-const defineLineFinding = (listName, matchesLine) => ({
-    listNames: [listName],
-    matchesAudit: (row, criteria) =>
-        decodeLines(row, listName).some(line => matchesLine(line, criteria)),
-});
-
-const defineDamageFinding = reason =>
-    defineLineFinding(
-        "damages",
-        (line, criteria) => line.reason === reason && matchesProduct(line, criteria),
-    );
-
-const FINDINGS = {
-    flagged: { listNames: [], matchesAudit: row => listCaptureFlags(row).length > 0 },
-    planogramMissed: defineLineFinding(
-        "placements",
-        (line, criteria) => !line.planogramOk && matchesProduct(line, criteria),
-    ),
-    promotionMissing: defineLineFinding("promos", line => !line.visible),
-    outOfStock: defineLineFinding(
-        "stock",
-        (line, criteria) =>
-            isOutOfStock(line) &&
-            criteria.getProduct(line.productPk).ours &&
-            matchesProduct(line, criteria),
-    ),
-    damaged: defineDamageFinding("damaged"),
-    expired: defineDamageFinding("expired"),
-    competitorPrice: defineLineFinding(
-        "competitors",
-        (line, criteria) => line.price !== null && matchesCompetitor(line, criteria),
-    ),
+const SUBJECT_SELECTORS = {
+    flagged: audit => toSubjects(audit.flags.length > 0),
+    planogramMissed: audit => toSubjects(audit.placements.some(line => !line.planogramOk)),
+    promotionMissing: audit => toSubjects(audit.promos.some(line => !line.visible)),
+    outOfStock: audit => listProductPks(audit.stock, isOutOfStock),
+    damaged: audit => listProductPks(audit.damages, line => line.reason === "damaged"),
+    expired: audit => listProductPks(audit.damages, line => line.reason === "expired"),
+    competitorPrice: audit =>
+        audit.competitors.filter(line => line.price !== null).map(getPriceKey),
 };
 
-export const FINDING_NAMES = Object.keys(FINDINGS);
+export const FINDING_NAMES = Object.keys(SUBJECT_SELECTORS);
 
-/** Resolves to the sort-key rows of up to `limit` audits with `filters.finding`, newest first. */
-export const listAuditsWithFinding = async (database, caller, filters, { after, limit }) => {
-    const { listNames, matchesAudit } = FINDINGS[filters.finding];
-    const criteria = { ...filters, ...createCatalogue(database) };
-    const matches = [];
-    for (const rows of iterateAuditLineBatches(database, caller, filters, { listNames, after })) {
-        matches.push(...rows.filter(row => matchesAudit(row, criteria)));
-        if (matches.length >= limit) {
-            break;
-        }
-        await yieldToEventLoop();
-    }
-    return matches.slice(0, limit);
-};
+/** `audit` comes from `decodeReportAudit` in queries/summaries.js. */
+export const listFindingSubjects = (audit, finding) => SUBJECT_SELECTORS[finding](audit);

@@ -3,9 +3,8 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import { createCatalogue } from "../queries/auditReads.js";
 import {
     getDailySummary,
-    iterateAuditLineBatches,
+    iterateReportAuditBatches,
     listSummaryDates,
-    SUMMARY_LIST_NAMES,
 } from "../queries/summaries.js";
 import { getPercent } from "./arithmetic.js";
 import { addAuditToSummary, createSummary, mergeSummary, PRICE_SCALE } from "./summary.js";
@@ -21,8 +20,7 @@ const mergeDailySummaries = async (database, { orgPk }, filters) => {
 
 const summarizeAudits = async (database, caller, filters) => {
     const summary = createSummary();
-    const scan = { listNames: SUMMARY_LIST_NAMES };
-    for (const audits of iterateAuditLineBatches(database, caller, filters, scan)) {
+    for (const audits of iterateReportAuditBatches(database, caller, filters)) {
         audits.forEach(audit => addAuditToSummary(summary, audit));
         await yieldToEventLoop();
     }

@@ -2,8 +2,6 @@
 // a report on one rep or distributor builds its own with the same functions.
 import { isOutOfStock } from "../../rules/auditLines.js";
 import { buildSearchText } from "../../rules/text.js";
-import { decodeLines } from "../queries/auditLines.js";
-import { listCaptureFlags } from "../queries/visitReads.js";
 
 /** Prices have three decimals. Summing them as integers makes the order of addition irrelevant. */
 export const PRICE_SCALE = 1000;
@@ -66,27 +64,27 @@ const addStockLine = (summary, line) => {
     }
 };
 
-/** `row` has SUMMARY_COLUMNS from queries/summaries.js. */
-export const addAuditToSummary = (summary, row) => {
+/** `audit` comes from `decodeReportAudit` in queries/summaries.js. */
+export const addAuditToSummary = (summary, audit) => {
     const { counts } = summary;
-    counts.flaggedAuditCount += Number(listCaptureFlags(row).length > 0);
-    for (const line of decodeLines(row, "placements")) {
+    counts.flaggedAuditCount += Number(audit.flags.length > 0);
+    for (const line of audit.placements) {
         counts.placementCount += 1;
         counts.planogramMetCount += Number(line.planogramOk);
     }
-    for (const line of decodeLines(row, "promos")) {
+    for (const line of audit.promos) {
         counts.promoCount += 1;
         counts.promoVisibleCount += Number(line.visible);
         counts.posmCount += Number(line.posm);
     }
-    for (const line of decodeLines(row, "damages")) {
+    for (const line of audit.damages) {
         const field = line.reason === "expired" ? "expiredQty" : "damagedQty";
         getProductTotals(summary, line.productPk)[field] += line.qty;
     }
-    for (const line of decodeLines(row, "stock")) {
+    for (const line of audit.stock) {
         addStockLine(summary, line);
     }
-    for (const line of decodeLines(row, "competitors")) {
+    for (const line of audit.competitors) {
         addCompetitorLine(summary, line);
     }
 };

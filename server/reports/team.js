@@ -1,16 +1,14 @@
 import { isSupervisor } from "../../rules/accounts.js";
-import { hasPosition } from "../../rules/geo.js";
 import { selectPlannedOutlets } from "../../rules/plan.js";
 import { toDayItem } from "../queries/attendanceDayItems.js";
 import { iterateStoredDays } from "../queries/attendanceReads.js";
 import {
-    getOutletName,
+    getVisitTotals,
     listAssignedOutlets,
     listDueFollowUps,
-    listVisitActivity,
+    listLastVisitFixes,
 } from "../queries/team.js";
 import { listAllUsers } from "../queries/users.js";
-import { listVisitFlags } from "../queries/visitReads.js";
 
 const NOT_STARTED = {
     status: "notStarted",
@@ -24,20 +22,14 @@ const NOT_STARTED = {
     flags: [],
 };
 
-const findLastSeen = (database, events) => {
-    const lastEvent = events
-        .filter(hasPosition)
-        .reduce(
-            (latest, event) =>
-                latest && Date.parse(latest.at) > Date.parse(event.at) ? latest : event,
-            null,
-        );
-    if (!lastEvent) {
-        return null;
-    }
-    const { type, at, lat, lng, outletPk, address } = lastEvent;
-    return { type, at, lat, lng, place: outletPk ? getOutletName(database, outletPk) : address };
-};
+const NO_VISITS = { outletPks: [], flags: [] };
+
+const toSighting = ({ type, at, lat, lng, address }) => ({ type, at, lat, lng, place: address });
+
+const findLastSeen = (database, day) =>
+    [...listLastVisitFixes(database, day.pk), ...day.captures.map(toSighting)]
+        .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
+        .at(-1) ?? null;
 
 const describeDay = (database, { day, visits, now }) => {
     const item = toDayItem(day, now);
@@ -49,15 +41,15 @@ const describeDay = (database, { day, visits, now }) => {
         minutesWorked: item.minutesWorked,
         auditCount: day.auditCount,
         missedVisitCount: day.missedVisitCount,
-        lastSeen: findLastSeen(database, [...visits, ...day.captures]),
-        flags: [...new Set([...item.flags, ...visits.flatMap(listVisitFlags)])],
+        lastSeen: findLastSeen(database, day),
+        flags: [...new Set([...item.flags, ...visits.flags])],
     };
 };
 
 const describeProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
     const followUps = outlets.map(outlet => followUpsByOutlet.get(outlet.id)).filter(Boolean);
     const plannedOutlets = selectPlannedOutlets({ outlets, followUps, date });
-    const visitedPks = new Set(visits.map(visit => visit.outletPk));
+    const visitedPks = new Set(visits.outletPks);
     return {
         plannedCount: plannedOutlets.length,
         plannedVisitedCount: plannedOutlets.filter(outlet => visitedPks.has(outlet.id)).length,
@@ -77,7 +69,9 @@ export const listTeamMembers = (database, caller, { date, now }) => {
 
     const toMemberItem = user => {
         const day = daysByUserId.get(user.id);
-        const visits = day ? listVisitActivity(database, day.pk) : [];
+        const visits = day
+            ? getVisitTotals(database, { dayPk: day.pk, userPk: user.pk })
+            : NO_VISITS;
         const outlets = listAssignedOutlets(database, { userPk: user.pk, date });
         return {
             userId: user.id,

@@ -12,12 +12,13 @@ import { createMapsRouter } from "./maps.js";
 import { createImportsRouter } from "./imports.js";
 import { createExportsRouter } from "./exports.js";
 
+// Express tries routes in order, so the busiest router is first.
 export const authenticatedRouterFactories = [
+    createAuditsRouter,
     createUsersRouter,
     createTerritoryRouter,
     createChangesRouter,
     createAttendanceRouter,
-    createAuditsRouter,
     createMissedVisitsRouter,
     createFollowUpsRouter,
     createMediaRouter,
