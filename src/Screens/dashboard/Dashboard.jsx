@@ -6,6 +6,7 @@ import { useWorkspace } from "../../stores/syncContext.js";
 import { useTodayAttendance } from "../../stores/today.js";
 import { useDayPlan } from "../plan/useDayPlan.js";
 import { QuickActions, SupervisorActions } from "./ActionTiles.jsx";
+import AfterFirstFrame from "./AfterFirstFrame.jsx";
 import AttendanceCard from "./AttendanceCard.jsx";
 import DashboardNotices from "./DashboardNotices.jsx";
 import DayFigures from "./DayFigures.jsx";
@@ -19,7 +20,9 @@ const DayProgress = ({ showEmptyPlan }) => {
     return (
         <>
             {(showEmptyPlan || plan.assignedCount > 0) && <PlanCard plan={plan} />}
-            <DayFigures plan={plan} />
+            <AfterFirstFrame>
+                <DayFigures plan={plan} />
+            </AfterFirstFrame>
         </>
     );
 };
@@ -40,7 +43,7 @@ const SupervisorSections = () => {
             <SupervisorActions />
             <TeamFigures />
             <AttendanceCard />
-            {day ? <DayProgress /> : <DayFigures />}
+            <AfterFirstFrame>{day ? <DayProgress /> : <DayFigures />}</AfterFirstFrame>
         </>
     );
 };
@@ -61,8 +64,10 @@ const Dashboard = () => {
         >
             <DashboardNotices />
             {isSupervisor(user) ? <SupervisorSections /> : <RepSections />}
-            <QuickActions />
-            <DueFollowUps />
+            <AfterFirstFrame>
+                <QuickActions />
+                <DueFollowUps />
+            </AfterFirstFrame>
         </Screen>
     );
 };
