@@ -39,13 +39,21 @@ export const openWorkspace = async ({ device, sessionClient, startTimer }) => {
         openRecordStore(storage),
         openDownloads({ api, storage, userId }),
     ]);
+    const getServerTimeMs = () => connectionStore.getState().serverTimeMs;
     const refreshScheduler = await openRefreshScheduler({
         storage,
         clock,
         startTimer,
         refreshData: () =>
-            refreshData({ api, clock, recordStore, downloads, onUserLoaded: updateUser }),
-        getServerTimeMs: () => connectionStore.getState().serverTimeMs,
+            refreshData({
+                api,
+                clock,
+                recordStore,
+                downloads,
+                getServerTimeMs,
+                onUserLoaded: updateUser,
+            }),
+        getServerTimeMs,
     });
     // Changes each time the queue goes idle after an upload, so that histories can refetch.
     const uploadBatches = createStore(() => ({ count: 0 }));

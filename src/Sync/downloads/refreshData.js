@@ -7,9 +7,11 @@ const waitForAll = async promises => {
     await Promise.all(promises);
 };
 
-const reconcileRecord = (record, { today, isDayOnServer }) => {
-    if (getCaptureDate(record.capturedAt) !== today) {
-        return getUploadState(record) === "submitted" ? null : record;
+const reconcileRecord = (record, { today, serverDate, isDayOnServer }) => {
+    const captureDate = getCaptureDate(record.capturedAt);
+    if (captureDate !== today) {
+        // With a wrong phone clock, the records of `serverDate` are needed again once it is set right.
+        return getUploadState(record) === "submitted" && captureDate !== serverDate ? null : record;
     }
     // A server that has lost a day it had accepted was restored from a backup.
     return isDayOnServer || record.type === "followUp" ? record : requeueRecord(record);
@@ -19,7 +21,14 @@ const reconcileRecord = (record, { today, isDayOnServer }) => {
  * Downloads what has changed on the server, then removes the records of other dates that the
  * download reflects in full. Today's records stay, so that they can be opened offline.
  */
-export const refreshData = async ({ api, clock, recordStore, downloads, onUserLoaded }) => {
+export const refreshData = async ({
+    api,
+    clock,
+    recordStore,
+    downloads,
+    getServerTimeMs,
+    onUserLoaded,
+}) => {
     const { lists, serverDay, serverFollowUps, lastVisits } = downloads;
     const today = toLocalDate(clock.getNow());
     const acceptedRecords = recordStore
@@ -32,11 +41,12 @@ export const refreshData = async ({ api, clock, recordStore, downloads, onUserLo
         serverFollowUps.refresh(acceptedRecords.map(record => record.revision)),
         lastVisits.refresh(),
     ]);
+    const serverDate = toLocalDate(new Date(getServerTimeMs()));
     const isDayOnServer = serverDay.getDay(today) !== null;
     for (const { key, revision } of acceptedRecords) {
         await recordStore.updateRecord(key, record =>
             record?.revision === revision
-                ? reconcileRecord(record, { today, isDayOnServer })
+                ? reconcileRecord(record, { today, serverDate, isDayOnServer })
                 : record,
         );
     }

@@ -180,3 +180,15 @@ test("an audit started at 23:50 and submitted at 00:10 belongs to the day it beg
 
     assert.equal((await readServer(`/audits/${draft.id}`)).date, START_DATE);
 });
+
+test("the open day survives a refresh made while the clock was wrong", async t => {
+    const { phone, setClocks } = await startWorkingPhone(t);
+    phone.hardware.nowMs = 36 * HOUR_MS;
+    await phone.relaunch();
+
+    setClocks(START_TIME);
+    await phone.setOnline(false);
+    await phone.relaunch();
+
+    assert.equal(phone.getWorkspace().getDay(START_DATE)?.date, START_DATE);
+});
