@@ -106,6 +106,9 @@ try {
         await checkBundle(platform, bundlePath);
         await checkBytecode(platform, bundlePath);
     }
+} catch (error) {
+    console.error(error.message);
+    process.exitCode = 1;
 } finally {
     rmSync(outputDirectory, { recursive: true });
 }

@@ -4,7 +4,22 @@ import { chromium } from "playwright-core";
 import { getBuildDirectory } from "./browserBuild.js";
 import { findChromium } from "./browserExecutable.js";
 
+const DISABLED_FEATURES = [
+    // Together these cost over a second of CPU time for each browser context.
+    "SpareRendererForSitePerProcess",
+    "WebUIOmniboxAimPopup",
+    "WebUIOmniboxPopup",
+    // This list replaces Playwright's own, which prevents background requests and lost input.
+    "AimEnabled",
+    "MediaRouter",
+    "NetworkTimeServiceQuerying",
+    "OptimizationHints",
+    "PaintHolding",
+    "PreconnectToSearch",
+];
+
 const CHROMIUM_ARGUMENTS = [
+    `--disable-features=${DISABLED_FEATURES.join(",")}`,
     "--disable-gpu",
     "--disable-quic",
     // A phone has no same-origin policy, so the server sends no CORS headers.
