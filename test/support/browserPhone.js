@@ -74,7 +74,7 @@ export class Phone {
     }
 
     async waitForDashboard() {
-        await this.getByRole("button", "Open menu").waitFor();
+        await this.waitForText(/^Hello, /);
     }
 
     async pickDate(date) {
