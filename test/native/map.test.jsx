@@ -9,6 +9,12 @@ import { saveSession } from "../../src/Sync/sessionStorage.js";
 import { renderElement, unmountRenderer } from "./render.jsx";
 import { pressButton, waitForText } from "./screen.js";
 
+// Jest's CommonJS runtime cannot execute the loader's dynamic import.
+jest.mock("../../src/Components/map/tiles/bundledTiles.js", () => ({
+    loadBundledDrawing: async ({ zoom, x, y }) =>
+        JSON.parse(jest.requireActual("../../assets/tiles/zoom6.json")[`${zoom}/${x}/${y}`]),
+}));
+
 const DHAKA = { lat: 23.78, lng: 90.41 };
 const USER_ID = "7c0f6f0e-3c0b-4a53-9d53-0f4c1a2b3c4d";
 

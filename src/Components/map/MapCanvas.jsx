@@ -132,6 +132,7 @@ const MapCanvas = ({ content, size, isFullScreen, onToggleFullScreen }) => {
                 camera={camera}
                 caption={markerCaption ?? describeTileStatus(mapTiles, view)}
                 attributions={attributions.filter(Boolean)}
+                controlColumnCount={isMoved ? 2 : 1}
             />
             <MapControls
                 zoom={camera.zoom}

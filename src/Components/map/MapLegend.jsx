@@ -28,11 +28,14 @@ const Attribution = ({ attributions }) => {
 };
 
 /** The caption, the scale bar and the data credits, laid over the map. */
-const MapLegend = ({ camera, caption, attributions }) => {
+const MapLegend = ({ camera, caption, attributions, controlColumnCount }) => {
     const scaleBar = getScaleBar(camera);
     return (
         <>
-            <View aria-live="polite" style={styles.captionArea}>
+            <View
+                aria-live="polite"
+                style={[styles.captionArea, { right: controlColumnCount * sizes.touchTarget }]}
+            >
                 {caption ? (
                     <AppText
                         variant="caption"
@@ -68,7 +71,7 @@ const styles = StyleSheet.create({
         position: "absolute",
         top: spacing.sm,
         left: spacing.sm,
-        right: 2 * sizes.touchTarget + spacing.xs,
+        marginRight: spacing.xs,
         alignItems: "flex-start",
         pointerEvents: "none",
     },

@@ -33,5 +33,5 @@ export const describeTileStatus = ({ tiles, isLoading, hasFailed }, { camera }) 
         return "No street map here";
     }
     const meters = getDistanceMeters(unprojectPoint(camera), unprojectPoint(place));
-    return `No street map · ${Math.ceil(meters / 1000)} km from ${place.name}`;
+    return `No streets · ${Math.ceil(meters / 1000)} km from ${place.name}`;
 };

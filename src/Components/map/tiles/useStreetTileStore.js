@@ -22,5 +22,6 @@ export const useStreetCoverage = () => {
         queryFn: loadCoverage,
         staleTime: Infinity,
     });
-    return query.isPending ? undefined : (query.data ?? null);
+    // A retry after a failure is pending again, but must not blank a map that is already drawn.
+    return query.isFetched ? (query.data ?? null) : undefined;
 };
