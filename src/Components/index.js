@@ -12,7 +12,6 @@ export { default as IconText } from "./content/IconText.jsx";
 export { default as ListCard } from "./content/ListCard.jsx";
 export { default as Logo } from "./content/Logo.jsx";
 export { default as Notice } from "./content/Notice.jsx";
-export { default as PhoneLink } from "./content/PhoneLink.jsx";
 export { default as Pill } from "./content/Pill.jsx";
 export { default as ProgressBar } from "./content/ProgressBar.jsx";
 export { default as ValueRow } from "./content/ValueRow.jsx";

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { View } from "react-native";
 import { colors, sizes } from "../../Config/theme.js";
 
@@ -8,4 +9,4 @@ const Icon = ({ icon: Glyph, size = "icon", color = colors.textSecondary, style,
     </View>
 );
 
-export default Icon;
+export default memo(Icon);

@@ -1,22 +1,25 @@
+import { memo } from "react";
 import Toolbar from "../layout/Toolbar.jsx";
 import List from "./List.jsx";
 import NoMatchesState from "./NoMatchesState.jsx";
 import SearchBox from "./SearchBox.jsx";
 import { useSearch } from "./useSearch.js";
 
+// Memoised, so that a keystroke renders only the search box until the results change.
+const ResultList = memo(({ data, hasItems, header, empty, ...listProps }) => (
+    <List
+        data={data}
+        header={typeof header === "function" ? header(data) : header}
+        empty={hasItems ? <NoMatchesState /> : empty}
+        {...listProps}
+    />
+));
+
 /**
  * `filters` stays fixed under the search box. `header` scrolls with the rows; it is an element, or
  * a function that receives the matching items and returns one.
  */
-const SearchList = ({
-    items,
-    getSearchValues,
-    searchLabel = "Search",
-    filters,
-    header,
-    empty,
-    ...listProps
-}) => {
+const SearchList = ({ items, getSearchValues, searchLabel = "Search", filters, ...listProps }) => {
     const { searchText, setSearchText, results, listRef } = useSearch(items, getSearchValues);
     const hasItems = items.length > 0;
 
@@ -33,13 +36,7 @@ const SearchList = ({
                     {filters}
                 </Toolbar>
             ) : null}
-            <List
-                ref={listRef}
-                data={results}
-                header={typeof header === "function" ? header(results) : header}
-                empty={hasItems ? <NoMatchesState /> : empty}
-                {...listProps}
-            />
+            <ResultList ref={listRef} data={results} hasItems={hasItems} {...listProps} />
         </>
     );
 };

@@ -14,40 +14,14 @@ const MIN_SEARCHABLE_OPTION_COUNT = 8;
 const getOptionSearchValues = option => [option.label, option.description];
 const getOptionKey = option => String(option.value);
 
-/** `clearLabel` adds a first option whose value is null. */
-const PickerSheet = ({ title, options, value, onSelect, onClose, clearLabel, emptyMessage }) => {
+const SearchableOptions = ({ options, header, renderItem }) => {
     const { searchText, setSearchText, results, listRef } = useSearch(
         options,
         getOptionSearchValues,
     );
-
-    const getOptionProps = option => ({
-        option,
-        selected: option.value === value,
-        onPress: () => {
-            onSelect(option.value);
-            onClose();
-        },
-    });
-    const clearOption = clearLabel ? (
-        <PickerOption {...getOptionProps({ value: null, label: clearLabel })} />
-    ) : null;
-
-    if (options.length < MIN_SEARCHABLE_OPTION_COUNT) {
-        return (
-            <Sheet title={title} onClose={onClose} contentStyle={styles.shortList}>
-                {clearOption}
-                {options.map(option => (
-                    <PickerOption key={getOptionKey(option)} {...getOptionProps(option)} />
-                ))}
-                {options.length === 0 && (
-                    <EmptyState title="Nothing to choose yet" message={emptyMessage} />
-                )}
-            </Sheet>
-        );
-    }
+    const isFiltered = results !== options;
     return (
-        <Sheet title={title} onClose={onClose} scroll={false}>
+        <>
             <SearchBox
                 label="Search"
                 value={searchText}
@@ -60,10 +34,48 @@ const PickerSheet = ({ title, options, value, onSelect, onClose, clearLabel, emp
                 ref={listRef}
                 data={results}
                 keyExtractor={getOptionKey}
-                renderItem={({ item }) => <PickerOption {...getOptionProps(item)} />}
-                ListHeaderComponent={searchText ? null : clearOption}
+                renderItem={renderItem}
+                ListHeaderComponent={isFiltered ? null : header}
                 ListEmptyComponent={NoMatchesState}
             />
+        </>
+    );
+};
+
+/** `clearLabel` adds a first option whose value is null. */
+const PickerSheet = ({ title, options, value, onSelect, onClose, clearLabel, emptyMessage }) => {
+    const getOptionProps = option => ({
+        option,
+        selected: option.value === value,
+        onPress: () => {
+            onSelect(option.value);
+            onClose();
+        },
+    });
+    const clearOption = clearLabel ? (
+        <PickerOption {...getOptionProps({ value: null, label: clearLabel })} />
+    ) : null;
+
+    if (options.length >= MIN_SEARCHABLE_OPTION_COUNT) {
+        return (
+            <Sheet title={title} onClose={onClose} scroll={false}>
+                <SearchableOptions
+                    options={options}
+                    header={clearOption}
+                    renderItem={({ item }) => <PickerOption {...getOptionProps(item)} />}
+                />
+            </Sheet>
+        );
+    }
+    return (
+        <Sheet title={title} onClose={onClose} contentStyle={styles.shortList}>
+            {clearOption}
+            {options.map(option => (
+                <PickerOption key={getOptionKey(option)} {...getOptionProps(option)} />
+            ))}
+            {options.length === 0 && (
+                <EmptyState title="Nothing to choose yet" message={emptyMessage} />
+            )}
         </Sheet>
     );
 };
