@@ -17,7 +17,8 @@ export const useDraftStorage = () => {
         () =>
             store.subscribe((state, previousState) => {
                 if (state.form !== previousState.form && !state.isPristine) {
-                    saveForm();
+                    // Serialising a long draft is slow, so the write follows the frame that shows the change.
+                    requestAnimationFrame(() => setTimeout(saveForm, 0));
                 }
             }),
         [store, saveForm],

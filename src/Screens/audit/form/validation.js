@@ -15,6 +15,8 @@ import { WIZARD_STEPS } from "./wizardSteps.js";
 
 const NO_ERRORS = {};
 
+const hasErrors = errors => errors !== NO_ERRORS && Object.keys(errors).length > 0;
+
 const SCHEMAS = {
     shelf: shelfSchema,
     placements: placementLineSchema,
@@ -91,7 +93,7 @@ export const findRowErrors = (sectionName, row, context) => {
 export const findInvalidRow = (step, context) => {
     const section = context.form[step.name];
     const rows = step.isList ? Object.values(section) : [section];
-    return rows.find(row => Object.keys(findRowErrors(step.name, row, context)).length > 0);
+    return rows.find(row => hasErrors(findRowErrors(step.name, row, context)));
 };
 
 /** Returns the index of the first step that blocks submission, or -1. */

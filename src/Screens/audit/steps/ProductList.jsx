@@ -15,8 +15,8 @@ import { useSelectOnFocus } from "../fields/useSelectOnFocus.js";
 import { listFilledRows } from "../form/auditForm.js";
 import { useWizard } from "../wizardContext.js";
 
-// Rows are costly to mount; this keeps the next one ready to take the focus.
-const DRAW_DISTANCE = 180;
+// About three rows, so that the next product is already mounted when it must take the focus.
+const DRAW_DISTANCE = 400;
 
 const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
     const checkedCount = useWizard(state => listFilledRows(state.form, sectionName).length);

@@ -15,11 +15,14 @@ import {
     Segmented,
     Touchable,
 } from "../../../Components/index.js";
+import { useProgressiveItems } from "../../../Components/lists/useProgressiveItems.js";
 import { colors, spacing } from "../../../Config/theme.js";
 import CardSlice from "../CardSlice.jsx";
 import { useAuditDetail } from "../useAuditDetail.js";
 import { buildComparisonItems } from "./comparisonItems.js";
 import ComparisonRow, { VALUE_COLUMN_WIDTH } from "./ComparisonRow.jsx";
+
+const INITIAL_ITEM_COUNT = 5;
 
 const FILTER_OPTIONS = [
     { value: false, label: "Everything" },
@@ -76,6 +79,7 @@ const ComparisonTable = ({ firstAudit, secondAudit, changesOnly }) => {
         () => buildComparisonItems(comparison, { changesOnly }),
         [comparison, changesOnly],
     );
+    const visibleItems = useProgressiveItems(items, INITIAL_ITEM_COUNT);
     return (
         <>
             <View style={styles.columnHeadings}>
@@ -83,7 +87,7 @@ const ComparisonTable = ({ firstAudit, secondAudit, changesOnly }) => {
                 <ColumnHeading label="Newer" audit={comparison.newer} />
             </View>
             <List
-                data={items}
+                data={visibleItems}
                 renderItem={renderItem}
                 getItemType={getItemType}
                 ItemSeparatorComponent={null}
