@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
+import { installMessageClasses } from "./messageClasses.js";
 
 // Longer than the idle timeout of common reverse proxies, which would otherwise reuse a
 // connection that this server is closing.
@@ -12,9 +13,10 @@ const getServerUrl = server => {
     return `http://${family === "IPv6" ? `[${address}]` : address}:${port}`;
 };
 
-/** Serves `app`. `close` stops accepting connections and waits for the requests in flight. */
+/** Serves the Express `app`. `close` refuses new connections and waits for requests in flight. */
 export const startHttpServer = async (app, { host, port }) => {
-    const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+    const options = { ...installMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
+    const server = createServer(options, app);
     await once(server.listen(port, host), "listening");
 
     const close = async ({ timeoutMs = SHUTDOWN_TIMEOUT_MS } = {}) => {

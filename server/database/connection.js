@@ -2,6 +2,9 @@ import Database from "better-sqlite3";
 import { applyMigrations, assertFormatSupported } from "./migrations.js";
 
 const MAX_IDLE_WAL_BYTES = 64 * 1024 * 1024;
+// A checkpoint copies each changed page once, so a longer interval copies far fewer pages.
+const CHECKPOINT_INTERVAL_PAGES = 12_000;
+const PAGE_CACHE_KIBIBYTES = 48 * 1024;
 
 const configureWrites = database => {
     database.pragma("journal_mode = WAL");
@@ -10,6 +13,8 @@ const configureWrites = database => {
     database.pragma("foreign_keys = ON");
     // Keeps the savepoint journals of a group commit out of temporary files.
     database.pragma("temp_store = MEMORY");
+    database.pragma(`wal_autocheckpoint = ${CHECKPOINT_INTERVAL_PAGES}`);
+    database.pragma(`cache_size = -${PAGE_CACHE_KIBIBYTES}`);
     database.pragma(`journal_size_limit = ${MAX_IDLE_WAL_BYTES}`);
 };
 

@@ -53,12 +53,13 @@ export const registerCitedPhoto = (database, user, { type, recordId, key, field 
     if (!isPhotoKeyOfRecord(key, { orgId: user.orgId, type, recordId })) {
         throw createFieldError(field, "This photo belongs to another record.");
     }
-    getStatement(
-        database,
-        `INSERT OR IGNORE INTO pending_photos (user_pk, record_id, key)
-         SELECT @userPk, @recordId, @key
-         WHERE NOT EXISTS (SELECT 1 FROM photos WHERE key = @key AND user_pk = @userPk)`,
-    ).run({ userPk: user.pk, recordId, key });
+    const selectPhoto = "SELECT 1 FROM photos WHERE key = ? AND user_pk = ?";
+    if (!getStatement(database, selectPhoto).get(key, user.pk)) {
+        getStatement(
+            database,
+            "INSERT OR IGNORE INTO pending_photos (user_pk, record_id, key) VALUES (?, ?, ?)",
+        ).run(user.pk, recordId, key);
+    }
 };
 
 /** Returns SQL for the JSON array of the keys that the record aliased `alias` still waits for. */
