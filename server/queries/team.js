@@ -1,22 +1,21 @@
 import { getStatement } from "../database/connection.js";
 import { toWeekdays } from "./territoryDefinitions.js";
 
+const WEEKDAYS_BY_MASK = Array.from({ length: 2 ** 7 }, (_, mask) => toWeekdays(mask));
+
 /** Returns the outlets that were assigned to a user on `date`. Each `id` is the outlet's pk. */
 export const listAssignedOutlets = (database, { userPk, date }) => {
-    const schedules = getStatement(
+    // Two parallel JSON arrays cost far less to fetch than a row for each outlet.
+    const row = getStatement(
         database,
-        `SELECT weekday_mask AS weekdayMask, json_group_array(outlet_pk) AS outletPks
-         FROM outlet_history
-         WHERE user_pk = @userPk AND from_date <= @date AND @date < to_date GROUP BY weekday_mask`,
-    ).all({ userPk, date });
-    const outlets = [];
-    for (const { weekdayMask, outletPks } of schedules) {
-        const visitWeekdays = toWeekdays(weekdayMask);
-        for (const id of JSON.parse(outletPks)) {
-            outlets.push({ id, visitWeekdays });
-        }
-    }
-    return outlets;
+        `SELECT json_group_array(outlet_pk) AS outletPks, json_group_array(weekday_mask) AS masks
+         FROM outlet_history WHERE user_pk = @userPk AND from_date <= @date AND @date < to_date`,
+    ).get({ userPk, date });
+    const masks = JSON.parse(row.masks);
+    return JSON.parse(row.outletPks).map((id, index) => ({
+        id,
+        visitWeekdays: WEEKDAYS_BY_MASK[masks[index]],
+    }));
 };
 
 /** Returns the open follow-ups due by `date`. Each `outletId` is the outlet's pk. */
@@ -28,14 +27,18 @@ export const listDueFollowUps = (database, { orgPk, date }) =>
     ).all(orgPk, date);
 
 const selectPendingPhoto = table => `
-    SELECT 1 FROM pending_photos CROSS JOIN ${table} AS visit ON visit.id = record_id
-    WHERE pending_photos.user_pk = @userPk AND visit.day_pk = @dayPk`;
+    SELECT 1 FROM ${table} AS visit
+    CROSS JOIN pending_photos ON pending_photos.user_pk = @userPk AND record_id = visit.id
+    WHERE visit.day_pk = @dayPk`;
 
+// CASE skips reading the visit rows for a user who has no pending photo at all.
 const SELECT_VISIT_TOTALS = `
     SELECT json_group_array(outlet_pk) AS outletPks,
            json_group_array(json(flags)) FILTER (WHERE flags <> '[]') AS flagLists,
-           EXISTS (${selectPendingPhoto("audits")})
-               OR EXISTS (${selectPendingPhoto("missed_visits")}) AS hasPendingPhoto
+           CASE WHEN EXISTS (SELECT 1 FROM pending_photos WHERE user_pk = @userPk)
+               THEN EXISTS (${selectPendingPhoto("audits")})
+                   OR EXISTS (${selectPendingPhoto("missed_visits")})
+           END AS hasPendingPhoto
     FROM (SELECT outlet_pk, flags FROM audits WHERE day_pk = @dayPk
           UNION ALL
           SELECT outlet_pk, flags FROM missed_visits WHERE day_pk = @dayPk)`;

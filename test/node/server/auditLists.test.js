@@ -57,6 +57,13 @@ describe("GET /audits", () => {
         }
     });
 
+    test("finds the audits of a deleted outlet by its name", async context => {
+        const { rep, supervisor, day, outlet } = await startWorkingDayFixture(context);
+        const audit = await postAudit(rep, day, outlet);
+        await supervisor.delete(`/outlets/${outlet.id}`);
+        assert.deepEqual(await listIds(supervisor, "/audits?q=corner"), [audit.id]);
+    });
+
     test("hides an audit from the outlet's next rep and from other organisations", async context => {
         const { server, rep, supervisor, day, outlet } = await startWorkingDayFixture(context);
         const audit = await postAudit(rep, day, outlet);

@@ -7,6 +7,7 @@ import {
     getJson,
     postAudit,
     postJson,
+    postPhoto,
     startTerritoryFixture,
     startWorkingDayFixture,
 } from "../../support/recordFixture.js";
@@ -90,6 +91,19 @@ describe("GET /team", () => {
         const { lat, lng, name } = outlet;
         const { lastSeen } = await getFirstMember(supervisor);
         assert.deepEqual(lastSeen, { type: "audit", at, lat, lng, place: name });
+    });
+
+    test("flags a visit's missing photo until it arrives", async context => {
+        const { supervisor, rep, day, outlet } = await startWorkingDayFixture(context);
+        await postPhoto(rep, day.checkInPhotoKey);
+        const visit = await postJson(
+            rep,
+            "/missed-visits",
+            buildMissedVisit(rep.user, day, outlet),
+        );
+        assert.deepEqual((await getFirstMember(supervisor)).flags, ["photosPending"]);
+        await postPhoto(rep, visit.photoKey);
+        assert.deepEqual((await getFirstMember(supervisor)).flags, []);
     });
 
     test("merges the flags of the day and its visits", async context => {
