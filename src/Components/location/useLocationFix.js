@@ -25,10 +25,3 @@ export const useLocationFix = ({ enabled = true, timeoutMs = FIX_TIMEOUT_MS } = 
     const retry = useCallback(() => setRetryCount(count => count + 1), []);
     return { ...(enabled ? state : IDLE_STATE), retry };
 };
-
-export const toVisitFixFields = fix => ({
-    lat: fix?.lat ?? null,
-    lng: fix?.lng ?? null,
-    accuracy: fix?.accuracy ?? null,
-    mocked: Boolean(fix?.mocked),
-});

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { Camera, RotateCcw, Trash2 } from "react-native-feather";
-import { colors, radii, spacing } from "../../Config/theme.js";
+import { colors, radii, sizes, spacing } from "../../Config/theme.js";
 import AppText from "../content/AppText.jsx";
 import Icon from "../content/Icon.jsx";
 import Button from "../controls/Button.jsx";
@@ -38,7 +38,7 @@ const EmptySlot = ({ label, error, disabled, disabledReason, compact, onPress })
 );
 
 const FilledSlot = ({ label, photoKey, compact, onRetake, onRemove }) => (
-    <View style={compact && styles.compactPhotoRow}>
+    <View style={compact ? styles.compactPhotoRow : styles.largePhotoFrame}>
         <PhotoThumbnail
             photoKey={photoKey}
             label={label}
@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
         justifyContent: "space-between",
         gap: spacing.sm,
     },
+    largePhotoFrame: { width: "100%", maxWidth: sizes.dialogMaxWidth, alignSelf: "center" },
     largePhoto: { width: "100%", borderRadius: radii.panel },
     overlaidActions: { position: "absolute", right: spacing.sm, bottom: spacing.sm },
 });

@@ -1,47 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
-import {
-    BarChart2,
-    Calendar,
-    CheckSquare,
-    Clipboard,
-    Settings,
-    ShoppingBag,
-    Truck,
-    UploadCloud,
-    Users,
-} from "react-native-feather";
 import { ActionTile, Grid, Section } from "../../Components/index.js";
+import { FIELD_MENU_ITEMS, SUPERVISOR_MENU_ITEMS } from "../../Routes/menuItems.js";
 
-const SUPERVISOR_TILES = [
-    { screenName: "Team", label: "Team", icon: Users, tone: "brand" },
-    { screenName: "Overview", label: "Overview", icon: BarChart2, tone: "teal" },
-    { screenName: "Setup", label: "Setup", icon: Settings, tone: "violet" },
-];
+// The plan has a card of its own on the Dashboard.
+const QUICK_ACTION_ITEMS = FIELD_MENU_ITEMS.filter(item => item.screen !== "Plan");
 
-const QUICK_ACTION_TILES = [
-    { screenName: "Outlets", label: "Outlets", icon: ShoppingBag, tone: "indigo" },
-    { screenName: "Distributors", label: "Distributors", icon: Truck, tone: "teal" },
-    { screenName: "FollowUps", label: "Follow-ups", icon: CheckSquare, tone: "warning" },
-    { screenName: "AuditHistory", label: "Audit History", icon: Clipboard, tone: "brand" },
-    {
-        screenName: "AttendanceHistory",
-        label: "Attendance History",
-        icon: Calendar,
-        tone: "violet",
-    },
-    { screenName: "Uploads", label: "Uploads", icon: UploadCloud, tone: "success" },
-];
-
-const TileSection = ({ title, tiles }) => {
+const TileSection = ({ title, items }) => {
     const navigation = useNavigation();
     return (
         <Section card title={title}>
             <Grid minItemWidth={78} maxColumnCount={3}>
-                {tiles.map(({ screenName, ...tile }) => (
+                {items.map(({ screen, ...tile }) => (
                     <ActionTile
-                        key={screenName}
+                        key={screen}
                         {...tile}
-                        onPress={() => navigation.navigate(screenName)}
+                        onPress={() => navigation.navigate(screen)}
                     />
                 ))}
             </Grid>
@@ -49,6 +22,8 @@ const TileSection = ({ title, tiles }) => {
     );
 };
 
-export const SupervisorActions = () => <TileSection title="Your team" tiles={SUPERVISOR_TILES} />;
+export const SupervisorActions = () => (
+    <TileSection title="Your team" items={SUPERVISOR_MENU_ITEMS} />
+);
 
-export const QuickActions = () => <TileSection title="Quick actions" tiles={QUICK_ACTION_TILES} />;
+export const QuickActions = () => <TileSection title="Quick actions" items={QUICK_ACTION_ITEMS} />;
