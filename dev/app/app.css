@@ -23,6 +23,13 @@ textarea {
     outline: none;
 }
 
+/* A phone keeps the layout of a covered screen. With display: none, a list would measure its rows
+   as empty and render all of them. */
+[aria-hidden="true"][style*="display: none"] {
+    display: flex !important;
+    visibility: hidden;
+}
+
 .viewfinder {
     position: absolute;
     width: 100%;
