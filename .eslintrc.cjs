@@ -53,7 +53,7 @@ module.exports = {
     extends: ["eslint:recommended"],
     plugins: ["import"],
     env: { es2022: true },
-    parserOptions: { ecmaVersion: "latest", sourceType: "module" },
+    parserOptions: { ecmaVersion: "latest", sourceType: "module", ecmaFeatures: { jsx: true } },
     ignorePatterns: [".cache/", "android/", "ios/", "!.eslintrc.cjs"],
     settings: { "import/ignore": ["node_modules"], "import/extensions": [".js", ".jsx"] },
     rules: {
