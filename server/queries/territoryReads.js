@@ -88,3 +88,7 @@ export const findTerritoryItem = (database, resource, caller, id) => {
 export const findTerritoryPk = (database, resource, orgPk, id) =>
     getStatement(database, `SELECT pk FROM ${resource} WHERE id = ? AND org_pk = ?`).get(id, orgPk)
         ?.pk;
+
+/** Ids are unique across organisations and deleted rows, so this check is not scoped. */
+export const isTerritoryIdUsed = (database, resource, id) =>
+    getStatement(database, `SELECT 1 FROM ${resource} WHERE id = ?`).get(id) !== undefined;

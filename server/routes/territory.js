@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { Router } from "express";
 import { z } from "zod";
 import { idField } from "../../rules/fields.js";
@@ -12,7 +13,11 @@ import { requireSupervisor } from "../middleware/authenticate.js";
 import { nameSortKeySchema, parsePageQuery } from "../paging.js";
 import { assignOutlets, findOutletPks, scheduleOutlets } from "../queries/outlets.js";
 import { TERRITORY_RESOURCES, territoryDefinitions } from "../queries/territoryDefinitions.js";
-import { findTerritoryItem, getTerritoryPage } from "../queries/territoryReads.js";
+import {
+    findTerritoryItem,
+    getTerritoryPage,
+    isTerritoryIdUsed,
+} from "../queries/territoryReads.js";
 import {
     deleteTerritoryItem,
     insertTerritoryItem,
@@ -27,6 +32,7 @@ const filterSchema = z.object({
     assignedUserId: idField.optional(),
 });
 
+const clientIdSchema = z.object({ id: idField.optional() });
 const patchSchema = z.looseObject({});
 
 const getChange = (request, clock) => ({
@@ -55,16 +61,22 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
 
     router.post(`/${resource}`, requireSupervisor, async (request, response) => {
         const values = parseInput(schema, request.body);
-        const { item } = await writer.write(() => {
-            const { id } = insertTerritoryItem(
-                database,
-                resource,
-                getChange(request, clock),
-                values,
-            );
-            return findTerritoryItem(database, resource, request.caller, id);
+        const { id = randomUUID() } = parseInput(clientIdSchema, request.body);
+        const findRecord = () => findTerritoryItem(database, resource, request.caller, id);
+        const change = getChange(request, clock);
+        const { status, item } = await writer.write(() => {
+            // A client that lost the response sends its id again, perhaps with edited values.
+            const storedRecord = findRecord();
+            if (storedRecord) {
+                updateTerritoryItem(database, resource, change, storedRecord.pk, values);
+            } else if (isTerritoryIdUsed(database, resource, id)) {
+                throw createFieldError("id", `This ${noun} no longer exists. Add it again.`);
+            } else {
+                insertTerritoryItem(database, resource, change, { ...values, id });
+            }
+            return { status: storedRecord ? 200 : 201, item: findRecord().item };
         });
-        response.status(201).json(item);
+        response.status(status).json(item);
     });
 
     router.get(`/${resource}/:id`, (request, response) => {

@@ -221,3 +221,25 @@ describe("outlet history", () => {
         assert.deepEqual(readHistory(server), [["2027-03-01", "2027-03-31", 0b001]]);
     });
 });
+
+test("posting one client id twice stores one item, with the later values", async t => {
+    const { supervisor } = await startTeamServer(t);
+    const id = randomUUID();
+    await createItem(supervisor, "competitors", { id, name: "Rival" });
+    await createItem(supervisor, "competitors", { id, name: "Rival Foods" });
+
+    assert.deepEqual(await listNames(supervisor, "/competitors"), ["Rival Foods"]);
+});
+
+test("posting another organisation's id is refused and changes nothing", async t => {
+    const { server, supervisor } = await startTeamServer(t);
+    const { id, name } = await createItem(supervisor, "competitors");
+    const otherSupervisor = await server.createOrganisation();
+
+    assertApiError(
+        await otherSupervisor.post("/competitors", { id, name: "Other" }),
+        422,
+        "invalid",
+    );
+    assert.deepEqual(await listNames(supervisor, "/competitors"), [name]);
+});

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { Trash2 } from "react-native-feather";
+import { v4 as createUuid } from "uuid";
 import { createRecord, deleteRecord, updateRecord } from "../../../Api/territory.js";
 import {
     BoundField,
@@ -34,6 +35,8 @@ const getNextFieldName = (field, nextField) =>
 const RecordEditor = ({ definition, record }) => {
     const { resource, noun, fields, schema } = definition;
     const [originalRecord] = useState(record);
+    // Saving again after a lost response must not create a second record.
+    const [newRecordId] = useState(createUuid);
     const form = useSchemaForm(schema, getInitialValues(definition, originalRecord));
     const sendWrite = useSetupWrite();
     const exitForm = useFormExit(form);
@@ -47,7 +50,7 @@ const RecordEditor = ({ definition, record }) => {
                 getChangedValues(originalRecord, values),
             );
         } else {
-            await sendWrite(createRecord, resource, values);
+            await sendWrite(createRecord, resource, { ...values, id: newRecordId });
         }
         exitForm(`Saved ${values.name}`);
     };
