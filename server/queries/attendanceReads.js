@@ -52,15 +52,14 @@ export const listStoredDays = (database, caller, listFilters, { after, limit }) 
         buildRecordCondition("day", caller, filters),
         after && "(day.date, day.pk) < (?, ?)",
     ]);
-    return getStatement(
+    const rows = getStatement(
         database,
         `SELECT ${DAY_COLUMNS}
          FROM attendance_days AS day INDEXED BY attendance_days_by_${indexSuffix}
          JOIN users ON users.pk = day.user_pk
          WHERE ${condition} ORDER BY day.date DESC, day.pk DESC LIMIT @limit`,
-    )
-        .all(after ?? [], getRecordParameters(caller, { ...filters, limit }))
-        .map(row => loadDay(database, row));
+    ).all(after ?? [], getRecordParameters(caller, { ...filters, limit }));
+    return database.transaction(() => rows.map(row => loadDay(database, row)))();
 };
 
 export function* iterateStoredDays(database, caller, filters) {

@@ -60,33 +60,39 @@ export const listOutletsByLastVisit = (database, outletPks, { to, offset, limit 
     ).all({ outletPks: serializePks(outletPks), to, offset, limit });
 
 const selectFromPreviousAudit = column => `
-    SELECT visit.${column} FROM audits AS visit INDEXED BY audits_by_outlet
-    WHERE visit.outlet_pk = latest.outlet_pk
-      AND (visit.date, visit.visited_ms, visit.pk) < (latest.date, latest.visited_ms, latest.pk)
+    SELECT previous.${column} FROM audits AS previous INDEXED BY audits_by_outlet
+    WHERE previous.outlet_pk = visit.outlet_pk
+      AND (previous.date, previous.visited_ms, previous.pk)
+          < (visit.date, visit.visited_ms, visit.pk)
+    ORDER BY previous.date DESC, previous.visited_ms DESC, previous.pk DESC LIMIT 1`;
+
+const selectFromLatestAudit = (columns, outletPkExpression, filters) => `
+    SELECT ${columns} FROM audits AS visit INDEXED BY audits_by_outlet
+    WHERE visit.outlet_pk = ${outletPkExpression} AND ${buildFilterCondition("visit", filters)}
     ORDER BY ${NEWEST_VISIT_FIRST} LIMIT 1`;
 
 /**
- * Returns the last audit in `filters` of each of `outletPks` if its shelf share is below that of the
+ * Returns those of `outletPks` whose last audit in `filters` has a lower shelf share than the
  * outlet's audit before it, largest fall first.
  */
-export const listShelfShareDropAuditPks = (database, caller, filters, outletPks) =>
-    getStatement(
+export const listShelfShareDropOutletPks = (database, caller, filters, outletPks) => {
+    const change = `visit.shelf_share - (${selectFromPreviousAudit("shelf_share")})`;
+    return getStatement(
         database,
         `WITH changes AS MATERIALIZED (
-             SELECT latest.pk,
-                    latest.shelf_share - (${selectFromPreviousAudit("shelf_share")}) AS change
-             FROM json_each(@outletPks) AS outlet
-             CROSS JOIN audits AS latest ON latest.pk = (
-                 SELECT visit.pk FROM audits AS visit INDEXED BY audits_by_outlet
-                 WHERE visit.outlet_pk = outlet.value AND ${buildFilterCondition("visit", filters)}
-                 ORDER BY ${NEWEST_VISIT_FIRST} LIMIT 1))
-         SELECT pk FROM changes WHERE change < 0 ORDER BY change, pk`,
+             SELECT outlet.value AS outlet_pk,
+                    (${selectFromLatestAudit(change, "outlet.value", filters)}) AS change
+             FROM json_each(@outletPks) AS outlet)
+         SELECT outlet_pk FROM changes WHERE change < 0 ORDER BY change, outlet_pk`,
     )
         .pluck()
         .all(getRecordParameters(caller, { ...filters, outletPks: serializePks(outletPks) }));
+};
 
-export const findPreviousAuditPk = (database, auditPk) =>
-    getStatement(
-        database,
-        `SELECT (${selectFromPreviousAudit("pk")}) AS pk FROM audits AS latest WHERE latest.pk = ?`,
-    ).get(auditPk).pk;
+/** Returns the `auditPk` of the outlet's last audit in `filters`, and the `previousAuditPk`. */
+export const findLatestAuditPair = (database, caller, filters, outletPk) => {
+    const columns = `visit.pk AS auditPk, (${selectFromPreviousAudit("pk")}) AS previousAuditPk`;
+    return getStatement(database, selectFromLatestAudit(columns, "@outletPk", filters)).get(
+        getRecordParameters(caller, { ...filters, outletPk }),
+    );
+};

@@ -2,9 +2,9 @@
 // list function returns {count, items}.
 import { getAuditItem } from "../queries/auditReads.js";
 import {
-    findPreviousAuditPk,
+    findLatestAuditPair,
     listOutletsByLastVisit,
-    listShelfShareDropAuditPks,
+    listShelfShareDropOutletPks,
     listTerritoryOutletPks,
     listVisitOutletPks,
 } from "../queries/reports.js";
@@ -56,9 +56,9 @@ const toOutletAuditItem = ({ id, outletId, outletName, distributorName, userName
     date,
 });
 
-const toDropItem = (database, auditPk) => {
+const toDropItem = (database, { auditPk, previousAuditPk }) => {
     const audit = getAuditItem(database, auditPk);
-    const previousAudit = getAuditItem(database, findPreviousAuditPk(database, auditPk));
+    const previousAudit = getAuditItem(database, previousAuditPk);
     return {
         ...toOutletAuditItem(audit),
         shelfShare: audit.shelfShare,
@@ -70,8 +70,10 @@ const toDropItem = (database, auditPk) => {
 };
 
 export const listShelfShareDrops = (database, { caller, filters, auditedPks }, range) => {
-    const auditPks = listShelfShareDropAuditPks(database, caller, filters, [...auditedPks]);
-    return selectRange(auditPks, range, auditPk => toDropItem(database, auditPk));
+    const outletPks = listShelfShareDropOutletPks(database, caller, filters, [...auditedPks]);
+    return selectRange(outletPks, range, outletPk =>
+        toDropItem(database, findLatestAuditPair(database, caller, filters, outletPk)),
+    );
 };
 
 export const listStockOuts = (database, caller, filters, range) =>

@@ -84,5 +84,7 @@ export const listTeamMembers = (database, caller, { date, now }) => {
         };
     };
 
-    return listAllUsers(database, orgPk).filter(isListed).map(toMemberItem);
+    const members = listAllUsers(database, orgPk).filter(isListed);
+    // One read transaction takes the file lock once, instead of once for each small query.
+    return database.transaction(() => members.map(toMemberItem))();
 };

@@ -34,11 +34,14 @@ export const createAuditsRouter = ({ database, writer, clock, logger }) => {
     router.post("/audits", async (request, response) => {
         const upload = describeUpload(request, clock);
         const audit = parseInput(compiledAuditSchema, request.body);
-        const { created, auditPk } = await writer.write(() => storeAudit(database, audit, upload));
+        const { created, auditPk, item } = await writer.write(() => {
+            const result = storeAudit(database, audit, upload);
+            return { ...result, item: getAuditItem(database, result.auditPk) };
+        });
         if (created && auditPk % ROLLUP_BATCH_SIZE === 0) {
             startRollup();
         }
-        sendStoredRecord(response, { created, item: getAuditItem(database, auditPk) });
+        sendStoredRecord(response, { created, item });
     });
 
     router.get("/audits", async (request, response) => {
