@@ -32,7 +32,8 @@ const filterSchema = z.object({
     assignedUserId: idField.optional(),
 });
 
-const clientIdSchema = z.object({ id: idField.optional() });
+// Not named `id`: posting an edited copy of a fetched item must not overwrite the original.
+const clientIdSchema = z.object({ newId: idField.optional() });
 const patchSchema = z.looseObject({});
 
 const getChange = (request, clock) => ({
@@ -61,7 +62,7 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
 
     router.post(`/${resource}`, requireSupervisor, async (request, response) => {
         const values = parseInput(schema, request.body);
-        const { id = randomUUID() } = parseInput(clientIdSchema, request.body);
+        const { newId: id = randomUUID() } = parseInput(clientIdSchema, request.body);
         const findRecord = () => findTerritoryItem(database, resource, request.caller, id);
         const change = getChange(request, clock);
         const { status, item } = await writer.write(() => {
@@ -70,7 +71,7 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
             if (storedRecord) {
                 updateTerritoryItem(database, resource, change, storedRecord.pk, values);
             } else if (isTerritoryIdUsed(database, resource, id)) {
-                throw createFieldError("id", `This ${noun} no longer exists. Add it again.`);
+                throw createFieldError("newId", `This ${noun} no longer exists. Add it again.`);
             } else {
                 insertTerritoryItem(database, resource, change, { ...values, id });
             }

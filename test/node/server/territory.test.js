@@ -225,8 +225,8 @@ describe("outlet history", () => {
 test("posting one client id twice stores one item, with the later values", async t => {
     const { supervisor } = await startTeamServer(t);
     const id = randomUUID();
-    await createItem(supervisor, "competitors", { id, name: "Rival" });
-    await createItem(supervisor, "competitors", { id, name: "Rival Foods" });
+    await createItem(supervisor, "competitors", { newId: id, name: "Rival" });
+    await createItem(supervisor, "competitors", { newId: id, name: "Rival Foods" });
 
     assert.deepEqual(await listNames(supervisor, "/competitors"), ["Rival Foods"]);
 });
@@ -237,7 +237,7 @@ test("posting another organisation's id is refused and changes nothing", async t
     const otherSupervisor = await server.createOrganisation();
 
     assertApiError(
-        await otherSupervisor.post("/competitors", { id, name: "Other" }),
+        await otherSupervisor.post("/competitors", { newId: id, name: "Other" }),
         422,
         "invalid",
     );

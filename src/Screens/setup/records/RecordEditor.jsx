@@ -50,7 +50,7 @@ const RecordEditor = ({ definition, record }) => {
                 getChangedValues(originalRecord, values),
             );
         } else {
-            await sendWrite(createRecord, resource, { ...values, id: newRecordId });
+            await sendWrite(createRecord, resource, { ...values, newId: newRecordId });
         }
         exitForm(`Saved ${values.name}`);
     };
