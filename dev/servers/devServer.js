@@ -12,6 +12,10 @@ import { createSimulatorPlugin } from "./simulatorPlugin.js";
 const HOST = "127.0.0.1";
 const VITE_CONFIG_PATH = fileURLToPath(new URL("../../vite.config.js", import.meta.url));
 
+// A tab left open across a restart polls the port while the demo data is being created.
+const respondWhileStarting = (_request, response) =>
+    response.writeHead(503, { Refresh: "1" }).end("Shelftrail is starting...");
+
 const listenOnFreePort = async (httpServer, preferredPort) => {
     try {
         await once(httpServer.listen(preferredPort, HOST), "listening");
@@ -26,7 +30,7 @@ const listenOnFreePort = async (httpServer, preferredPort) => {
 
 /** Serves the dev panel, the app and the demo API from one origin. */
 export const startDevServer = async preferredPort => {
-    const httpServer = createHttpServer();
+    const httpServer = createHttpServer(respondWhileStarting);
     const url = await listenOnFreePort(httpServer, preferredPort);
     const serverUrl = `${url}${API_PATH}`;
     const mailCatcher = await startMailCatcher(HOST);
@@ -60,7 +64,7 @@ export const startDevServer = async preferredPort => {
             },
         },
     });
-    httpServer.on("request", viteServer.middlewares);
+    httpServer.off("request", respondWhileStarting).on("request", viteServer.middlewares);
 
     const close = async () => {
         await viteServer.close();
