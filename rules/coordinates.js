@@ -20,6 +20,7 @@ const normalizeSymbols = text =>
         .replace(/[′’‘]/g, "'")
         .replace(/[″”“]|''/g, '"')
         .replace(/[−–]/g, "-")
+        .replace(/\u066b/g, ".")
         .replace(/\s+/g, " ")
         .trim();
 

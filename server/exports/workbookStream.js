@@ -1,5 +1,4 @@
-// Written over yazl, which pulls each sheet only as fast as the client reads it. The memory of
-// ExcelJS's streaming writer grows with the row count.
+// Written over yazl, which pulls each sheet only as fast as the client reads it.
 import { Readable } from "node:stream";
 import { finished } from "node:stream/promises";
 import { ZipFile } from "yazl";

@@ -31,6 +31,12 @@ const escapeText = text =>
             `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, "0")}_`,
     );
 
+// Excel refuses a workbook with a longer cell.
+const MAX_CELL_LENGTH = 32_767;
+
+const truncateCellText = text =>
+    text.length > MAX_CELL_LENGTH ? `${text.slice(0, MAX_CELL_LENGTH - 1)}…` : text;
+
 const getColumnName = index =>
     (index >= 26 ? getColumnName(Math.floor(index / 26) - 1) : "") +
     String.fromCharCode(65 + (index % 26));
@@ -41,7 +47,7 @@ const formatCell = (value, reference, style) => {
         return `<c r="${reference}"><v>${value}</v></c>`;
     }
     return value
-        ? `<c r="${reference}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(value)}</t></is></c>`
+        ? `<c r="${reference}" s="${style}" t="inlineStr"><is><t xml:space="preserve">${escapeText(truncateCellText(value))}</t></is></c>`
         : "";
 };
 

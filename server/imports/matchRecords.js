@@ -1,5 +1,4 @@
 import { IMPORT_KINDS } from "../../rules/imports.js";
-import { foldText } from "../../rules/text.js";
 import { toUniqueKey } from "../queries/territoryDefinitions.js";
 import { RowProblem } from "./importErrors.js";
 
@@ -16,15 +15,18 @@ const createLookup = (records, getKey) => {
     return key => recordsByKey.get(key) ?? [];
 };
 
+/** Ignores letter case and spacing but not accents: "Hòa" and "Hoa" are different names. */
+export const toNameKey = text => toUniqueKey(text).replace(/\s+/g, " ");
+
 export const getNameAndAddressKey = ({ name, address = "" }) =>
-    `${foldText(name)}\n${foldText(address)}`;
+    `${toNameKey(name)}\n${toNameKey(address)}`;
 
 /** Returns look-ups over the stored `records` (`{pk, item}`) of one `kind`. */
 export const createRecordMatcher = (kind, records) => {
     const { codeField } = IMPORT_KINDS[kind];
     const listById = createLookup(records, item => item.id);
     const listByCode = createLookup(records, item => toUniqueKey(item[codeField] ?? ""));
-    const listByName = createLookup(records, item => foldText(item.name));
+    const listByName = createLookup(records, item => toNameKey(item.name));
     const listByNameAndAddress = createLookup(records, getNameAndAddressKey);
 
     const getOnlyRecord = (candidates, name) => {
@@ -38,10 +40,10 @@ export const createRecordMatcher = (kind, records) => {
 
     const findByCode = code => listByCode(toUniqueKey(code))[0];
 
-    const listNamesakes = values =>
+    const listNameMatches = values =>
         kind === "outlets" && "address" in values
             ? listByNameAndAddress(getNameAndAddressKey(values))
-            : listByName(foldText(values.name));
+            : listByName(toNameKey(values.name));
 
     // A distributor that an outlet row created has its name as a provisional code.
     const lacksCode = ({ item }) =>
@@ -49,18 +51,20 @@ export const createRecordMatcher = (kind, records) => {
 
     return {
         findByCodeOrName: text =>
-            findByCode(text) ?? getOnlyRecord(listByName(foldText(text)), text),
+            findByCode(text) ?? getOnlyRecord(listByName(toNameKey(text)), text),
 
-        /** A new code goes to a namesake that has none, so adding codes later doubles nothing. */
-        findForRow: values => {
+        /**
+         * A new code goes to a record of that name that has none, so adding codes later creates no
+         * duplicates. `matchedPks` are the records of other rows, which match only by code.
+         */
+        findForRow: (values, matchedPks) => {
             const code = values[codeField];
-            if (!code) {
-                return listById(values.id)[0] ?? getOnlyRecord(listNamesakes(values), values.name);
-            }
+            const isAvailable = record =>
+                !matchedPks.has(record.pk) && (!code || lacksCode(record));
             return (
-                findByCode(code) ??
-                listById(values.id).find(lacksCode) ??
-                getOnlyRecord(listNamesakes(values).filter(lacksCode), values.name)
+                (code ? findByCode(code) : undefined) ??
+                listById(values.id).find(isAvailable) ??
+                getOnlyRecord(listNameMatches(values).filter(isAvailable), values.name)
             );
         },
     };

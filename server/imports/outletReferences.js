@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { territorySchemas } from "../../rules/territory.js";
-import { foldText } from "../../rules/text.js";
 import { listAllTerritoryItems } from "../queries/territoryReads.js";
 import { listAllUsers } from "../queries/users.js";
 import { RowProblem } from "./importErrors.js";
-import { createRecordMatcher } from "./matchRecords.js";
+import { createRecordMatcher, toNameKey } from "./matchRecords.js";
 
 /** Resolves the `rep` and `distributor` text of outlet rows to ids. */
 export const createReferenceResolver = (database, caller) => {
@@ -28,7 +27,7 @@ export const createReferenceResolver = (database, caller) => {
     };
 
     const getNewDistributor = name => {
-        const key = foldText(name);
+        const key = toNameKey(name);
         if (!newDistributorsByName.has(key)) {
             const { data, error } = territorySchemas.distributors.safeParse({ code: name, name });
             if (error) {
@@ -56,8 +55,8 @@ export const createReferenceResolver = (database, caller) => {
 
         /** Leaves out a distributor that only skipped rows name. */
         listNewDistributors: changes => {
-            const citedIds = new Set(changes.map(change => change.values.distributorId));
-            return [...newDistributorsByName.values()].filter(({ id }) => citedIds.has(id));
+            const referencedIds = new Set(changes.map(change => change.values.distributorId));
+            return [...newDistributorsByName.values()].filter(({ id }) => referencedIds.has(id));
         },
     };
 };

@@ -5,7 +5,8 @@ import { parseOurs, parsePosition, parseWeekdays } from "./parseCells.js";
 
 const DIGIT_FIELDS = ["code", "sku", "ownerPhone", "phone", "distributor"];
 const SCIENTIFIC_NOTATION_PATTERN = /^\d([.,]\d+)?E\+\d+$/i;
-const FORMULA_ERROR_PATTERN = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!|#+)$/;
+// Error values are translated: #REF! is #BEZUG! in German, and #N/A is #NV.
+const FORMULA_ERROR_PATTERN = /^(#[¡¿]?[\p{Lu}/0]+[!?]|#N\/?[ADV]|#Н\/Д|##+|Err:\d{3})$/u;
 
 const assertCellIntact = (field, text, label) => {
     if (text.length > MAX_TEXT_LENGTH) {

@@ -25,33 +25,44 @@ const validateRecord = (kind, values) => {
     return data;
 };
 
-/** Returns a function that throws for a row that means the same record as an earlier row. */
-const createRepeatCheck = kind => {
+/** Returns a function that throws for a row that means the same record as one checked before. */
+const createDuplicateCheck = kind => {
     const { noun, codeField, fields } = IMPORT_KINDS[kind];
     const rowNumberByCode = new Map();
-    const rowNumberByPk = new Map();
     const rowNumberByNameAndAddress = new Map();
 
-    return ({ rowNumber, pk, values }) => {
-        const code = values[codeField];
+    return ({ rowNumber, rowValues, isStored }) => {
+        const code = rowValues[codeField];
         const codeKey = code && toUniqueKey(code);
         if (code && rowNumberByCode.has(codeKey)) {
             throw new RowProblem(
                 `${fields[codeField].label} ${code} is already in row ${rowNumberByCode.get(codeKey)}.`,
             );
         }
-        const nameAndAddress = getNameAndAddressKey(values);
-        const earlierRowNumber = pk
-            ? rowNumberByPk.get(pk)
-            : !code && rowNumberByNameAndAddress.get(nameAndAddress);
-        if (earlierRowNumber) {
-            throw new RowProblem(`This is the same ${noun} as row ${earlierRowNumber}.`);
+        const nameAndAddress = getNameAndAddressKey(rowValues);
+        if (!code && !isStored && rowNumberByNameAndAddress.has(nameAndAddress)) {
+            throw new RowProblem(
+                `This is the same ${noun} as row ${rowNumberByNameAndAddress.get(nameAndAddress)}.`,
+            );
         }
         rowNumberByCode.set(codeKey, rowNumber);
-        rowNumberByPk.set(pk, rowNumber);
         rowNumberByNameAndAddress.set(nameAndAddress, rowNumber);
     };
 };
+
+/** Maps `rows` with `mapRow`; a row that throws a RowProblem is appended to `problems` instead. */
+const mapValidRows = (rows, mapRow, problems) =>
+    rows.flatMap(row => {
+        try {
+            return mapRow(row);
+        } catch (error) {
+            if (!(error instanceof RowProblem)) {
+                throw error;
+            }
+            problems.push({ row: row.rowNumber, message: error.message });
+            return [];
+        }
+    });
 
 /**
  * Compares the rows of `file` with what is stored, and writes nothing. Each of `changes` is
@@ -61,41 +72,48 @@ export const planImport = (database, file, { kind, caller }) => {
     const { codeField } = IMPORT_KINDS[kind];
     const matcher = createRecordMatcher(kind, listAllTerritoryItems(database, kind, caller));
     const { resolveReferences, listNewDistributors } = createReferenceResolver(database, caller);
-    const assertNotRepeated = createRepeatCheck(kind);
+    const assertNotDuplicate = createDuplicateCheck(kind);
+    const matchedPks = new Set();
+    const problems = [];
 
-    const planRow = row => {
-        const { rowNumber } = row;
+    const readRow = row => {
         const rowValues = parseRow(row, file.header, kind);
         assertRequiredFields(kind, rowValues);
         Object.assign(rowValues, resolveReferences(rowValues));
-        const stored = matcher.findForRow(rowValues);
+        return { rowNumber: row.rowNumber, rowValues };
+    };
+
+    const planRow = ({ rowNumber, rowValues }) => {
+        const stored = matcher.findForRow(rowValues, matchedPks);
+        const code = rowValues[codeField] || stored?.item[codeField];
+        const values = validateRecord(
+            kind,
+            stored ? { ...stored.item, ...rowValues, [codeField]: code } : rowValues,
+        );
+        assertNotDuplicate({ rowNumber, rowValues, isStored: Boolean(stored) });
         if (!stored) {
-            return { rowNumber, values: validateRecord(kind, rowValues) };
+            return { rowNumber, values };
         }
-        const code = rowValues[codeField] || stored.item[codeField];
-        const values = validateRecord(kind, { ...stored.item, ...rowValues, [codeField]: code });
+        matchedPks.add(stored.pk);
         const changedFields = Object.keys(values).filter(
             field => !isDeepStrictEqual(values[field], stored.item[field]),
         );
         return { rowNumber, values, pk: stored.pk, changedFields };
     };
 
-    const plan = { changes: [], problems: [], unchangedCount: 0 };
-    for (const row of file.rows) {
-        try {
-            const change = planRow(row);
-            assertNotRepeated(change);
-            if (change.changedFields?.length === 0) {
-                plan.unchangedCount += 1;
-            } else {
-                plan.changes.push(change);
-            }
-        } catch (error) {
-            if (!(error instanceof RowProblem)) {
-                throw error;
-            }
-            plan.problems.push({ row: row.rowNumber, message: error.message });
-        }
-    }
-    return { ...plan, newDistributors: listNewDistributors(plan.changes) };
+    const rows = mapValidRows(file.rows, readRow, problems);
+    // Rows with a code are matched first, so the result does not depend on the order of the file.
+    const hasCode = row => Boolean(row.rowValues[codeField]);
+    const plannedRows = mapValidRows(
+        [...rows.filter(hasCode), ...rows.filter(row => !hasCode(row))],
+        planRow,
+        problems,
+    );
+    const changes = plannedRows.filter(row => row.changedFields?.length !== 0);
+    return {
+        changes: changes.sort((a, b) => a.rowNumber - b.rowNumber),
+        problems: problems.sort((a, b) => a.row - b.row),
+        unchangedCount: plannedRows.length - changes.length,
+        newDistributors: listNewDistributors(changes),
+    };
 };

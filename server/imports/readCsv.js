@@ -12,7 +12,11 @@ const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(\r\n|\n|\r)/i;
 const MAX_ROW_LENGTH = 64 * 1024;
 
 const decodeText = (bytes, encoding) => {
-    if (/^utf.?8$/i.test(encoding) && !isUtf8(bytes)) {
+    const isUtf8Chosen = /^utf.?8$/i.test(encoding);
+    if (!isUtf8Chosen && bytes.toString("utf8", 0, 3) === "\ufeff") {
+        throw new ApiError("encoding", "This file is marked as UTF-8. Choose that encoding.");
+    }
+    if (isUtf8Chosen && !isUtf8(bytes)) {
         throw new ApiError(
             "encoding",
             'The text in this file is not UTF-8. Choose its encoding, or save it as "CSV UTF-8".',
@@ -21,11 +25,24 @@ const decodeText = (bytes, encoding) => {
     return iconv.decode(bytes, encoding);
 };
 
+const createQuoteError = rowNumber =>
+    new ApiError(
+        "format",
+        `Row ${rowNumber} has a quotation mark that is not closed, or is too long.`,
+    );
+
+/** relax_quotes ends an unclosed cell at a quote in a later row, and keeps both quotes as text. */
+const hasUnclosedQuote = ({ record, raw }) =>
+    record.some(cell => cell.startsWith('"') && /[\r\n]/.test(cell)) && !raw.includes('"""');
+
 const parseRows = (text, parserOptions) => {
     const rows = [];
     let rowNumber = 0;
-    const addRow = record => {
+    const addRow = ({ record, raw }) => {
         rowNumber += 1;
+        if (hasUnclosedQuote({ record, raw })) {
+            throw createQuoteError(rowNumber);
+        }
         const cells = record.map(cell => removeFormulaGuard(cell.trim()));
         if (cells.some(Boolean)) {
             rows.push({ rowNumber, cells });
@@ -43,16 +60,14 @@ const parseRows = (text, parserOptions) => {
             record_delimiter: ["\r\n", "\n", "\r"],
             relax_column_count: true,
             relax_quotes: true,
+            raw: true,
             max_record_size: MAX_ROW_LENGTH,
             on_record: addRow,
             ...parserOptions,
         });
     } catch (error) {
         if (error instanceof CsvError) {
-            throw new ApiError(
-                "format",
-                `Row ${rowNumber + 1} has a quotation mark that is not closed, or is too long.`,
-            );
+            throw createQuoteError(rowNumber + 1);
         }
         throw error;
     }

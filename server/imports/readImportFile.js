@@ -22,8 +22,11 @@ const readTables = async (bytes, options) => {
     return readWorkbook(bytes);
 };
 
-const describeLayout = ({ table, row, indexByField }) => ({
+const toLayout = ({ table, row, indexByField }, tables) => ({
     sheetName: table.sheetName,
+    ignoredSheetNames: tables
+        .filter(other => other !== table && other.rows.length > 0)
+        .map(other => other.sheetName),
     headers: row.cells.filter(Boolean),
     columns: Object.fromEntries(
         Object.entries(indexByField).map(([field, index]) => [field, row.cells[index]]),
@@ -35,11 +38,12 @@ const describeLayout = ({ table, row, indexByField }) => ({
  * `options` is `{kind, encoding, columns}`. A "columns" error has the layout as `details`.
  */
 export const readImportFile = async (bytes, options) => {
-    const header = findHeader(await readTables(bytes, options), options);
+    const tables = await readTables(bytes, options);
+    const header = findHeader(tables, options);
     if (!header) {
         throw new ApiError("empty", "This file is empty.");
     }
-    const layout = describeLayout(header);
+    const layout = toLayout(header, tables);
     const columnError = findColumnError(header, options);
     if (columnError) {
         throw Object.assign(new ApiError("columns", columnError), { details: layout });

@@ -41,7 +41,7 @@ const createOptionsSchema = kind =>
                 z.partialRecord(
                     z.enum(Object.keys(IMPORT_KINDS[kind].fields)),
                     z.string(COLUMNS_MESSAGE).nullable(),
-                    COLUMNS_MESSAGE,
+                    `The keys of columns must be among ${Object.keys(IMPORT_KINDS[kind].fields).join(", ")}.`,
                 ),
             )
             .default({}),
@@ -65,7 +65,7 @@ export const createImportsRouter = dependencies => {
             throw createFieldError("file", "Attach the file.");
         }
         const options = {
-            ...parseInput(createOptionsSchema(kind), request.body),
+            ...parseInput(createOptionsSchema(kind), { ...request.query, ...request.body }),
             kind,
             caller,
             date: getCallerDate(request, dependencies.clock),

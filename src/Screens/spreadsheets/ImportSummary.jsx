@@ -13,10 +13,17 @@ export const describeImportCounts = ({ created, updated, unchanged, problems }) 
 
 /** What a dry run found, with the side effects that the user may not expect. */
 const ImportSummary = ({ summary }) => {
-    const { cleared, createdDistributors } = summary;
+    const { cleared, createdDistributors, ignoredSheetNames } = summary;
     return (
         <>
             <Notice title="Nothing is saved yet" message={describeImportCounts(summary)} />
+            {ignoredSheetNames.length > 0 && (
+                <Notice
+                    tone="warning"
+                    title={`Only the sheet ${summary.sheetName} is read`}
+                    message={`To import ${ignoredSheetNames.join(", ")}, save each as a file of its own.`}
+                />
+            )}
             {cleared > 0 && (
                 <Notice
                     tone="warning"

@@ -21,7 +21,7 @@ const getWorkbook = async (account, name) =>
     parseWorkbook((await account.get(`/exports/${name}`)).body);
 const getCsvRows = async (account, name) => parseCsv((await account.get(`/exports/${name}`)).body);
 
-test("field case 14: attendance is exported with the phone's date and time", async t => {
+test("attendance is exported with the phone's date and time", async t => {
     const { supervisor, rep } = await startTerritoryFixture(t);
     await postDay(rep, { date: "2027-02-28" });
     await postDay(rep, {

@@ -4,6 +4,7 @@ import { test } from "node:test";
 import iconv from "iconv-lite";
 import { ZipFile } from "yazl";
 import { MAX_IMPORT_ROW_COUNT, MAX_IMPORT_UNPACKED_BYTES } from "../../../rules/limits.js";
+import { readImportFile } from "../../../server/imports/readImportFile.js";
 import { assertContains } from "../../support/assertContains.js";
 import { createImportFixture } from "../../support/importFixture.js";
 import { createWorkbook } from "../../support/spreadsheets.js";
@@ -64,6 +65,15 @@ const REFUSED_FILES = {
     "an empty file": ["empty", ""],
     "a PDF": ["format", "%PDF-1.7"],
     "an unclosed quotation mark": ["format", 'Name\n"Kiosk\nStall'],
+    "a stray quote that spans rows": [
+        "format",
+        'Name,Address\n"Kiosk,a\nStall,"1, Main St"\nCart,b',
+    ],
+    "a UTF-8 file under another encoding": [
+        "encoding",
+        `\ufeff${CLEAN_CSV}`,
+        { encoding: "windows-1252" },
+    ],
     "a truncated workbook": ["format", createWorkbook({ List: [HEADER] }).subarray(0, 500)],
     "too many rows": ["limit", `Name\n${"a\n".repeat(MAX_IMPORT_ROW_COUNT + 1)}`],
 };
@@ -82,4 +92,10 @@ test("refuses a workbook that unpacks beyond the limit", async () => {
     await assert.rejects(createImportFixture().importFile(await buffer(archive.outputStream)), {
         code: "limit",
     });
+});
+
+test("names the sheets that it does not read", async () => {
+    const workbook = createWorkbook({ North: [["Name"], ["Kiosk"]], South: [["Name"], ["Stall"]] });
+    const { layout } = await readImportFile(workbook, { kind: "outlets", columns: {} });
+    assert.deepEqual(layout.ignoredSheetNames, ["South"]);
 });

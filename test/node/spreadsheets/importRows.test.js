@@ -10,6 +10,7 @@ const PROBLEM_ROWS = {
     "a,Stall,,,,,,Unused": /already in row 3/,
     "7.79E+12,Stall": /lost digits/,
     "B,Stall,2.547E+11": /lost digits/,
+    "B,#BEZUG!": /spreadsheet error/,
     "B,#N/A": /spreadsheet error/,
     "B,Stall,,91,10": /outside -90 to 90/,
     "B,Stall,,23.5,(1.5)": /not a coordinate/,
@@ -74,7 +75,7 @@ test("an empty cell that clears a value is reported", async () => {
     });
 });
 
-test("adding codes to outlets that had none doubles nothing", async () => {
+test("adding codes to outlets that had none creates no duplicates", async () => {
     const { outlets } = await importOutletFiles(
         "Name,Address\nKiosk,1 Road",
         "Code,Name,Address\nA,Kiosk,1 Road",
@@ -98,6 +99,21 @@ test("a row without a code that matches two outlets is skipped", async () => {
 test("a repeated row without a code creates one outlet", async () => {
     const { summary } = await importOutletFiles("Name,Address\nKiosk,1 Road\nKIOSK,1 road");
     assertContains(summary, { created: 1, problems: [{ row: 3 }] });
+});
+
+test("names that differ only by an accent are different outlets", async () => {
+    const { outlets } = await importOutletFiles("Name\nHòa", "Name\nHoa");
+    assert.equal(outlets.length, 2);
+});
+
+test("a row without a code does not duplicate a later row that has one", async () => {
+    const { outlets } = await importOutletFiles("Code,Name\n,Kiosk\nA,Kiosk");
+    assertContains(outlets, [{ code: "A" }]);
+});
+
+test("a row without a code does not match an outlet that another row renames", async () => {
+    const { summary } = await importOutletFiles("Code,Name\nA,Kiosk", "Code,Name\nA,Stall\n,Kiosk");
+    assertContains(summary, { created: 1, updated: 1, problems: [] });
 });
 
 test("a distributor list completes the distributor that an outlet row created", async () => {
