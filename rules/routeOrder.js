@@ -6,12 +6,10 @@ export const MAX_ROUTED_STOP_COUNT = 100;
 
 /** Returns `points`, nearest to `origin` first. Those with no distance keep their order, last. */
 export const sortByDistance = (points, origin) => {
-    const entries = points.map(point => ({ point, meters: getDistanceMeters(origin, point) }));
-    return entries
-        .filter(entry => entry.meters !== null)
-        .sort((first, second) => first.meters - second.meters)
-        .concat(entries.filter(entry => entry.meters === null))
-        .map(entry => entry.point);
+    const distances = points.map(point => getDistanceMeters(origin, point) ?? Number.MAX_VALUE);
+    return [...points.keys()]
+        .sort((first, second) => distances[first] - distances[second] || first - second)
+        .map(index => points[index]);
 };
 
 /** Returns the straight-line length through those `points` that have a position. */

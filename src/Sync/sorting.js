@@ -1,4 +1,9 @@
-const compareText = (first, second) => Number(first > second) - Number(first < second);
+const compareText = (first, second) => {
+    if (first === second) {
+        return 0;
+    }
+    return first < second ? -1 : 1;
+};
 
 /** Returns a comparator that orders items by the text in `fieldName`, then by id. */
 export const createComparator = fieldName => (first, second) =>

@@ -3,17 +3,21 @@ import Toolbar from "../layout/Toolbar.jsx";
 import List from "./List.jsx";
 import NoMatchesState from "./NoMatchesState.jsx";
 import SearchBox from "./SearchBox.jsx";
+import { useIncrementalData } from "./useIncrementalData.js";
 import { useSearch } from "./useSearch.js";
 
 // Memoised, so that a keystroke renders only the search box until the results change.
-const ResultList = memo(({ data, hasItems, header, empty, ...listProps }) => (
-    <List
-        data={data}
-        header={typeof header === "function" ? header(data) : header}
-        empty={hasItems ? <NoMatchesState /> : empty}
-        {...listProps}
-    />
-));
+const ResultList = memo(({ results, hasItems, header, empty, ...listProps }) => {
+    const dataProps = useIncrementalData(results);
+    return (
+        <List
+            {...dataProps}
+            header={typeof header === "function" ? header(results) : header}
+            empty={hasItems ? <NoMatchesState /> : empty}
+            {...listProps}
+        />
+    );
+});
 
 /**
  * `filters` stays fixed under the search box. `header` scrolls with the rows; it is an element, or
@@ -36,7 +40,7 @@ const SearchList = ({ items, getSearchValues, searchLabel = "Search", filters, .
                     {filters}
                 </Toolbar>
             ) : null}
-            <ResultList ref={listRef} data={results} hasItems={hasItems} {...listProps} />
+            <ResultList ref={listRef} results={results} hasItems={hasItems} {...listProps} />
         </>
     );
 };

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from "react";
 import { foldText } from "../../../rules/text.js";
-import { getSearchText, precomputeSearchTexts } from "./searchTextCache.js";
+import { createSearchIndex } from "./searchIndex.js";
 import { useNextFrameValue } from "./useNextFrameValue.js";
 
 /**
@@ -12,15 +12,13 @@ export const useSearch = (items, getSearchValues) => {
     const [searchText, setSearchText] = useState("");
     const listRef = useRef(null);
     const query = useNextFrameValue(foldText(searchText));
-    const results = useMemo(
-        () =>
-            query
-                ? items.filter(item => getSearchText(item, getSearchValues).includes(query))
-                : items,
-        [items, getSearchValues, query],
+    const index = useMemo(
+        () => createSearchIndex(items, getSearchValues),
+        [items, getSearchValues],
     );
+    const results = useMemo(() => index.findMatches(query), [index, query]);
 
-    useEffect(() => precomputeSearchTexts(items, getSearchValues), [items, getSearchValues]);
+    useEffect(() => index.startIndexing(), [index]);
 
     useEffect(() => {
         listRef.current?.scrollToOffset({ offset: 0, animated: false });

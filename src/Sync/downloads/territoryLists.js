@@ -66,7 +66,10 @@ export const openTerritoryLists = async ({ api, storage, onOutletsRemoved }) => 
     const replaceLists = async changesByList => {
         await storage.writeValue(CURSOR_NAME, { cursor: null });
         for (const name of LIST_NAMES) {
-            const items = mergeChanges([], changesByList.get(name) ?? new Map());
+            // Sorted buckets halve the comparisons of the sort that follows each read.
+            const items = mergeChanges([], changesByList.get(name) ?? new Map()).sort(
+                compareByName,
+            );
             await getCollection(name).replaceItems(items);
             if (requestedNames.has(name)) {
                 publishList(name, items);

@@ -15,9 +15,6 @@ import { useSelectOnFocus } from "../fields/useSelectOnFocus.js";
 import { listFilledRows } from "../form/auditForm.js";
 import { useWizard } from "../wizardContext.js";
 
-// About three rows, so that the next product is already mounted when it must take the focus.
-const DRAW_DISTANCE = 400;
-
 const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
     const checkedCount = useWizard(state => listFilledRows(state.form, sectionName).length);
     return (
@@ -35,7 +32,6 @@ const CheckedCount = ({ sectionName, totalCount, lastVisit }) => {
 // Memoised, so that a keystroke in the search box is painted before the list is filtered.
 const ProductRows = memo(({ sectionName, totalCount, lastVisit, ...listProps }) => (
     <List
-        drawDistance={DRAW_DISTANCE}
         header={
             <CheckedCount sectionName={sectionName} totalCount={totalCount} lastVisit={lastVisit} />
         }
