@@ -26,7 +26,7 @@ export const OPEN_DAY_REQUIRED_MESSAGE = "Start your day first";
 /** Phone and server derive the same id, so one user cannot have two days for one date. */
 export const getAttendanceDayId = (userId, date) => createUuidV5(date, userId);
 
-export const getAutoCloseTimeMs = checkInAt =>
+const getAutoCloseTimeMs = checkInAt =>
     Date.parse(
         buildTimestamp(getCaptureDate(checkInAt), AUTO_CLOSE_TIME, getCaptureOffset(checkInAt)),
     );
@@ -55,7 +55,17 @@ export const getMinutesWorked = day => {
     return Math.max(0, toEpochMinutes(day.checkOutAt) - toEpochMinutes(day.checkInAt));
 };
 
-/** Returns the flag codes that follow from the two captured timestamps of `day`. */
+/** Returns `capturedTimes`, a `{checkInAt, checkOutAt}`, after applying `corrections` in order. */
+export const applyCorrections = (capturedTimes, corrections) =>
+    corrections.reduce(
+        (times, correction) => ({
+            checkInAt: correction.checkInAt ?? times.checkInAt,
+            checkOutAt: correction.checkOutAt ?? times.checkOutAt,
+        }),
+        capturedTimes,
+    );
+
+/** Returns the flag codes that follow from `checkInAt` and `checkOutAt` of `day`. */
 export const getDayTimeFlags = day => {
     if (!day.checkInAt || !day.checkOutAt) {
         return [];

@@ -8,10 +8,13 @@ export const EMPTY_TOTALS = Object.freeze({
     visitCount: 0,
 });
 
+// A supervisor withdraws a day that they added by correcting it to 0 minutes.
+const isWithdrawnDay = day => day.checkInAt === null && day.minutesWorked === 0;
+
 /** `day.status` follows corrections, so `autoClosedDayCount` is the days that still lack an end. */
 export const addDayToTotals = (totals, day) => ({
-    dayCount: totals.dayCount + 1,
-    closedDayCount: totals.closedDayCount + Number(day.status === "closed"),
+    dayCount: totals.dayCount + Number(!isWithdrawnDay(day)),
+    closedDayCount: totals.closedDayCount + Number(day.status === "closed" && !isWithdrawnDay(day)),
     openDayCount: totals.openDayCount + Number(day.status === "open"),
     autoClosedDayCount: totals.autoClosedDayCount + Number(day.status === "autoClosed"),
     correctedDayCount: totals.correctedDayCount + Number(day.corrections?.length > 0),

@@ -73,7 +73,10 @@ export const followUpSchema = z.object({
     task: createRequiredText("Say what needs doing.", MAX_TEXT_LENGTH),
 });
 
-export const followUpUpdateSchema = z.object({ done: booleanField });
+export const followUpUpdateSchema = z.object({
+    done: booleanField,
+    doneDate: dateField.optional(),
+});
 
 /** A blank quantity was not counted, so a line is out of stock only on a counted, empty shelf. */
 export const isOutOfStock = ({ shelfQty, storeQty }) => shelfQty === 0 && !storeQty;

@@ -1,6 +1,6 @@
 import { GEOFENCE_RADIUS_METERS, MAX_CLOCK_SKEW_MS } from "./limits.js";
 
-/** Reasons for doubt on a stored record, by the code that the API returns in `flags`. */
+/** Label and explanation of each flag, by the code that the API returns in `flags`. */
 export const FLAGS = {
     offSite: {
         label: "Off-site",
@@ -14,6 +14,20 @@ export const FLAGS = {
     clockSkew: {
         label: "Wrong phone clock",
         explanation: "The phone's clock did not match the server's, so the times may be wrong.",
+    },
+    misdatedCheckIn: {
+        label: "Wrong date",
+        explanation:
+            "A check-in dated this day was made on an earlier one. A check-in on the real day replaces it.",
+    },
+    dayMismatch: {
+        label: "Other day",
+        explanation: "The visit's date is not the date of its attendance day.",
+    },
+    captureAfterCorrection: {
+        label: "Arrived after correction",
+        explanation:
+            "The phone's own time arrived after it was corrected. The correction counts, so check it again.",
     },
     photosPending: {
         label: "Photos to come",

@@ -37,7 +37,11 @@ const storeWorkingDay = (
             upload,
         );
         if (audit.followUp && audit.followUp.dueDate < addDaysToDate(today, -2)) {
-            setFollowUpDone(database, { id: audit.id, done: true }, upload);
+            setFollowUpDone(
+                database,
+                { id: audit.id, done: true, doneDate: audit.followUp.dueDate },
+                upload,
+            );
         }
     }
     for (const visit of missedVisits) {

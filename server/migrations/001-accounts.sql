@@ -29,6 +29,8 @@ CREATE TABLE users (
     created_at TEXT NOT NULL,
     last_contact_at TEXT,
     revision INTEGER NOT NULL,
+    -- When the role last changed from supervisor to rep.
+    demoted_at TEXT,
     UNIQUE (email, org_pk)
 ) STRICT;
 -- Partial, so that a pending invitation does not reserve its address.

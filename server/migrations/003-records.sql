@@ -9,7 +9,7 @@ CREATE TABLE attendance_days (
 CREATE INDEX attendance_days_by_org ON attendance_days (org_pk, date);
 CREATE UNIQUE INDEX attendance_days_by_user ON attendance_days (user_pk, date);
 
--- Append-only. The first row of each type counts; later rows are kept as conflicts.
+-- Append-only. One row of each type counts (queries/countedCaptures.js); the others are conflicts.
 CREATE TABLE attendance_captures (
     pk INTEGER PRIMARY KEY,
     day_pk INTEGER NOT NULL REFERENCES attendance_days,
@@ -130,12 +130,16 @@ CREATE TABLE follow_ups (
     distributor_pk INTEGER REFERENCES distributors,
     due_date TEXT NOT NULL,
     done INTEGER NOT NULL DEFAULT 0,
-    task TEXT NOT NULL
+    task TEXT NOT NULL,
+    -- The phone's date at the latest completion. Reopening keeps it.
+    done_date TEXT
 ) STRICT;
 CREATE INDEX follow_ups_by_org ON follow_ups (org_pk, due_date);
 CREATE INDEX follow_ups_by_state ON follow_ups (org_pk, done, due_date, audit_pk, outlet_pk);
 CREATE INDEX follow_ups_by_user ON follow_ups (user_pk, due_date);
 CREATE INDEX follow_ups_by_outlet ON follow_ups (outlet_pk, due_date);
+CREATE INDEX follow_ups_by_done_date ON follow_ups (org_pk, done_date, due_date, outlet_pk)
+    WHERE done_date IS NOT NULL;
 
 -- content_hash, a SHA-256 digest, names the file in the media store.
 CREATE TABLE photos (

@@ -1,35 +1,44 @@
 // Derives the API's day from its stored captures and corrections.
-import { getDayStatus, getDayTimeFlags, getMinutesWorked } from "../../rules/attendance.js";
+import {
+    applyCorrections,
+    getDayStatus,
+    getDayTimeFlags,
+    getMinutesWorked,
+} from "../../rules/attendance.js";
+import {
+    dropSupersededCaptures,
+    isMisdatedCheckIn,
+    selectConflicts,
+    selectCountedCaptures,
+} from "./countedCaptures.js";
 
-const findFirstCapture = (captures, type) => captures.find(capture => capture.type === type);
+/** Returns `{checkInAt, checkOutAt}` of the counted captures, with `corrections` applied. */
+export const getEffectiveTimes = ({ captures, corrections }) => {
+    const { checkIn, checkOut } = selectCountedCaptures(captures);
+    const capturedTimes = { checkInAt: checkIn?.at ?? null, checkOutAt: checkOut?.at ?? null };
+    return applyCorrections(capturedTimes, corrections);
+};
 
-export const selectConflicts = captures =>
-    captures.filter(capture => capture !== findFirstCapture(captures, capture.type));
+const isReceivedAfterCorrection = (capture, corrections) => {
+    const correction = corrections.findLast(item => item[`${capture.type}At`] !== null);
+    return correction !== undefined && capture.receivedAt > correction.correctedAt;
+};
 
-const getCapturedTimes = captures => ({
-    checkInAt: findFirstCapture(captures, "checkIn")?.at ?? null,
-    checkOutAt: findFirstCapture(captures, "checkOut")?.at ?? null,
-});
-
-/** Returns `{checkInAt, checkOutAt}` after applying `corrections` in order. */
-export const getEffectiveTimes = ({ captures, corrections }) =>
-    corrections.reduce(
-        (times, correction) => ({
-            checkInAt: correction.checkInAt ?? times.checkInAt,
-            checkOutAt: correction.checkOutAt ?? times.checkOutAt,
-        }),
-        getCapturedTimes(captures),
+const listDayFlags = ({ captures, corrections, pendingPhotoKeys }, effectiveTimes) => {
+    const countedCaptures = Object.values(selectCountedCaptures(captures)).filter(Boolean);
+    const conflictTypes = selectConflicts(dropSupersededCaptures(captures)).map(
+        capture => capture.type,
     );
-
-const listDayFlags = ({ captures, pendingPhotoKeys }) => {
-    const conflictTypes = selectConflicts(captures).map(capture => capture.type);
     return [
         captures.some(capture => capture.mocked) && "mockedLocation",
         captures.some(capture => capture.clockSkewed) && "clockSkew",
+        captures.some(capture => isMisdatedCheckIn(capture, captures)) && "misdatedCheckIn",
         pendingPhotoKeys.length > 0 && "photosPending",
         conflictTypes.includes("checkIn") && "conflictingCheckIn",
         conflictTypes.includes("checkOut") && "conflictingCheckOut",
-        ...getDayTimeFlags(getCapturedTimes(captures)),
+        countedCaptures.some(capture => isReceivedAfterCorrection(capture, corrections)) &&
+            "captureAfterCorrection",
+        ...getDayTimeFlags(effectiveTimes),
     ].filter(Boolean);
 };
 
@@ -44,8 +53,7 @@ const NO_CAPTURE = {
 };
 
 export const toDayItem = (day, now) => {
-    const checkIn = findFirstCapture(day.captures, "checkIn") ?? NO_CAPTURE;
-    const checkOut = findFirstCapture(day.captures, "checkOut") ?? NO_CAPTURE;
+    const { checkIn = NO_CAPTURE, checkOut = NO_CAPTURE } = selectCountedCaptures(day.captures);
     const effectiveTimes = getEffectiveTimes(day);
     const isUploaded = key => (key === null ? null : !day.pendingPhotoKeys.includes(key));
     return {
@@ -70,6 +78,7 @@ export const toDayItem = (day, now) => {
         checkOutPhotoKey: checkOut.photoKey,
         checkOutPhotoUploaded: isUploaded(checkOut.photoKey),
         checkOutAddress: checkOut.address,
+        misdated: isMisdatedCheckIn(checkIn, day.captures),
         corrections: day.corrections,
         effectiveCheckInAt: effectiveTimes.checkInAt,
         effectiveCheckOutAt: effectiveTimes.checkOutAt,
@@ -78,6 +87,6 @@ export const toDayItem = (day, now) => {
         visitCount: day.auditCount + day.missedVisitCount,
         missedVisitCount: day.missedVisitCount,
         receivedAt: day.receivedAt,
-        flags: listDayFlags(day),
+        flags: listDayFlags(day, effectiveTimes),
     };
 };

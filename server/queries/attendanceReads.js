@@ -1,7 +1,9 @@
 import { isSupervisor } from "../../rules/accounts.js";
 import { getStatement } from "../database/connection.js";
-import { selectConflicts, toDayItem } from "./attendanceDayItems.js";
+import { toDayItem } from "./attendanceDayItems.js";
 import { iterateBatches } from "./batches.js";
+import { selectConflicts } from "./countedCaptures.js";
+import { listCompletedFollowUps } from "./followUps.js";
 import { selectPendingPhotoKeys } from "./photos.js";
 import {
     buildRecordCondition,
@@ -101,6 +103,11 @@ export const findDayDetail = (database, caller, id, { now }) => {
         day && {
             ...toDayItem(day, now),
             visits: listDayVisits(database, day.pk),
+            completedFollowUps: listCompletedFollowUps(database, {
+                orgPk: caller.orgPk,
+                dayPk: day.pk,
+                date: day.date,
+            }),
             conflicts: selectConflicts(day.captures).map(toConflictItem),
         }
     );

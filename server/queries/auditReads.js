@@ -56,8 +56,14 @@ export const createCatalogue = database => ({
 const toAuditDetail = (row, { getProduct, getCampaign }) => {
     const pendingPhotoKeys = listPendingPhotoKeys(row);
     const addProduct = ({ productPk, ...fields }) => {
-        const { id, name, sku } = getProduct(productPk);
-        return { productId: id, productName: name, productSku: sku, ...fields };
+        const { id, name, sku, ours } = getProduct(productPk);
+        return {
+            productId: id,
+            productName: name,
+            productSku: sku,
+            productOurs: Boolean(ours),
+            ...fields,
+        };
     };
     const addCampaign = ({ campaignPk, ...fields }) => {
         const { id, name } = getCampaign(campaignPk);

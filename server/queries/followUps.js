@@ -6,7 +6,7 @@ import { buildFilterCondition, getRecordParameters, joinConditions } from "./rec
 const COLUMNS = `
     follow_up.audit_pk AS auditPk, audits.id, outlets.id AS outletId, outlets.name AS outletName,
     users.id AS userId, users.name AS userName, follow_up.due_date AS dueDate, follow_up.task,
-    follow_up.done`;
+    follow_up.done, follow_up.done_date AS doneDate`;
 
 const JOINS = `
     JOIN audits ON audits.pk = follow_up.audit_pk
@@ -54,6 +54,7 @@ export const toFollowUpItem = row => ({
     dueDate: row.dueDate,
     task: row.task,
     done: Boolean(row.done),
+    doneDate: row.doneDate,
 });
 
 /** `filters` is `{outletId, userId, distributorId, done, dueBy}`. Earliest due date first. */
@@ -77,6 +78,22 @@ export const countFollowUps = (database, caller, filters) =>
          WHERE ${buildCondition(caller, filters)}`,
     ).get(getRecordParameters(caller, filters)).count;
 
+/** Returns the follow-ups completed on `date` at the outlets that day `dayPk` visited. */
+export const listCompletedFollowUps = (database, { orgPk, dayPk, date }) =>
+    getStatement(
+        database,
+        `SELECT outlets.id AS outletId, due_date AS dueDate, done_date AS doneDate
+         FROM follow_ups AS follow_up INDEXED BY follow_ups_by_done_date
+         JOIN outlets ON outlets.pk = follow_up.outlet_pk
+         WHERE follow_up.org_pk = @orgPk AND done_date = @date AND done = 1
+             AND follow_up.outlet_pk IN (
+                 SELECT outlet_pk FROM audits WHERE day_pk = @dayPk
+                 UNION ALL
+                 SELECT outlet_pk FROM missed_visits WHERE day_pk = @dayPk)`,
+    )
+        .all({ orgPk, dayPk, date })
+        .map(row => ({ ...row, done: true }));
+
 export const insertFollowUp = (database, auditPk, { dueDate, task }) =>
     getStatement(
         database,
@@ -84,8 +101,8 @@ export const insertFollowUp = (database, auditPk, { dueDate, task }) =>
          SELECT pk, org_pk, user_pk, outlet_pk, distributor_pk, ?, ? FROM audits WHERE pk = ?`,
     ).run(dueDate, task.toWellFormed(), auditPk);
 
-/** `id` is the id of the follow-up's audit. Returns the updated item. */
-export const setFollowUpDone = (database, { id, done }, { user }) => {
+/** `id` is the id of the follow-up's audit. A repeated completion keeps the first `doneDate`. */
+export const setFollowUpDone = (database, { id, done, doneDate }, { user }) => {
     const row = getStatement(
         database,
         `SELECT ${COLUMNS} FROM follow_ups AS follow_up ${JOINS}
@@ -94,7 +111,8 @@ export const setFollowUpDone = (database, { id, done }, { user }) => {
     if (!row) {
         throw createMissingError("follow-up");
     }
-    const sql = "UPDATE follow_ups SET done = ? WHERE audit_pk = ?";
-    getStatement(database, sql).run(Number(done), row.auditPk);
-    return toFollowUpItem({ ...row, done });
+    const storedDoneDate = done && !row.done ? doneDate : row.doneDate;
+    const sql = "UPDATE follow_ups SET done = ?, done_date = ? WHERE audit_pk = ?";
+    getStatement(database, sql).run(Number(done), storedDoneDate, row.auditPk);
+    return toFollowUpItem({ ...row, done, doneDate: storedDoneDate });
 };

@@ -18,13 +18,17 @@ export const listAssignedOutlets = (database, { userPk, date }) => {
     }));
 };
 
-/** Returns the open follow-ups due by `date`. Each `outletId` is the outlet's pk. */
+/** Returns the follow-ups due by `date` and not completed before it. `outletId` is the outlet's pk. */
 export const listDueFollowUps = (database, { orgPk, date }) =>
     getStatement(
         database,
-        `SELECT outlet_pk AS outletId, due_date AS dueDate FROM follow_ups
-         WHERE org_pk = ? AND done = 0 AND due_date <= ?`,
-    ).all(orgPk, date);
+        `SELECT outlet_pk AS outletId, due_date AS dueDate, done, NULL AS doneDate FROM follow_ups
+         WHERE org_pk = @orgPk AND done = 0 AND due_date <= @date
+         UNION ALL
+         SELECT outlet_pk, due_date, done, done_date
+         FROM follow_ups INDEXED BY follow_ups_by_done_date
+         WHERE org_pk = @orgPk AND done_date >= @date AND due_date <= @date AND done = 1`,
+    ).all({ orgPk, date });
 
 const selectPendingPhoto = table => `
     SELECT 1 FROM ${table} AS visit

@@ -114,6 +114,18 @@ export const updateUser = (database, user, changes) => {
     });
 };
 
+export const recordDemotion = (database, userPk, now) =>
+    getStatement(database, "UPDATE users SET demoted_at = ? WHERE pk = ?").run(
+        now.toISOString(),
+        userPk,
+    );
+
+export const wasDemotedAfter = (database, userPk, timestamp) =>
+    getStatement(database, "SELECT 1 FROM users WHERE pk = ? AND demoted_at >= ?").get(
+        userPk,
+        new Date(timestamp).toISOString(),
+    ) !== undefined;
+
 export const setPasswordHash = (database, user, passwordHash) =>
     getStatement(database, "UPDATE users SET password_hash = ?, revision = ? WHERE pk = ?").run(
         passwordHash,

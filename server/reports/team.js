@@ -47,9 +47,17 @@ const describeDay = (database, { day, visits, now }) => {
 };
 
 const describeProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
-    const followUps = outlets.map(outlet => followUpsByOutlet.get(outlet.id)).filter(Boolean);
-    const plannedOutlets = selectPlannedOutlets({ outlets, followUps, date });
+    const followUps = outlets
+        .map(outlet => followUpsByOutlet.get(outlet.id))
+        .filter(Boolean)
+        .flat();
     const visitedPks = new Set(visits.outletPks);
+    const plannedOutlets = selectPlannedOutlets({
+        outlets,
+        followUps,
+        date,
+        visitedOutletIds: visitedPks,
+    });
     return {
         plannedCount: plannedOutlets.length,
         plannedVisitedCount: plannedOutlets.filter(outlet => visitedPks.has(outlet.id)).length,
@@ -57,14 +65,20 @@ const describeProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
     };
 };
 
+const groupByOutlet = followUps => {
+    const followUpsByOutlet = new Map(followUps.map(followUp => [followUp.outletId, []]));
+    for (const followUp of followUps) {
+        followUpsByOutlet.get(followUp.outletId).push(followUp);
+    }
+    return followUpsByOutlet;
+};
+
 /** Returns one item for each active rep, and for anyone else who has a day on `date`. */
 export const listTeamMembers = (database, caller, { date, now }) => {
     const { orgPk } = caller;
     const days = [...iterateStoredDays(database, caller, { from: date, to: date })];
     const daysByUserId = new Map(days.map(day => [day.userId, day]));
-    const followUpsByOutlet = new Map(
-        listDueFollowUps(database, { orgPk, date }).map(followUp => [followUp.outletId, followUp]),
-    );
+    const followUpsByOutlet = groupByOutlet(listDueFollowUps(database, { orgPk, date }));
     const isListed = user => daysByUserId.has(user.id) || (user.active && !isSupervisor(user));
 
     const toMemberItem = user => {

@@ -1,6 +1,8 @@
 import { Router } from "express";
 import { attendanceCorrectionSchema, attendanceDaySchema } from "../../rules/attendance.js";
-import { createMissingError } from "../errors.js";
+import { addDaysToDate } from "../../rules/dates.js";
+import { getCallerDate } from "../clientTime.js";
+import { createFieldError, createMissingError } from "../errors.js";
 import { requireSupervisor } from "../middleware/authenticate.js";
 import { buildPage, parsePageQuery } from "../paging.js";
 import { toDayItem } from "../queries/attendanceDayItems.js";
@@ -41,6 +43,10 @@ export const createAttendanceRouter = ({ database, writer, clock, maps, logger }
     router.post("/attendance/corrections", requireSupervisor, async (request, response) => {
         const upload = describeUpload(request, clock);
         const correction = parseInput(attendanceCorrectionSchema, request.body);
+        // The member's time zone can be one date ahead of the caller's.
+        if (correction.date > addDaysToDate(getCallerDate(request, clock), 1)) {
+            throw createFieldError("date", "A day in the future cannot be added or corrected.");
+        }
         const { created, dayId } = await writer.write(() =>
             storeAttendanceCorrection(database, correction, upload),
         );

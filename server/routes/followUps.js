@@ -1,5 +1,6 @@
 import { Router } from "express";
 import { followUpUpdateSchema } from "../../rules/auditLines.js";
+import { getCallerDate } from "../clientTime.js";
 import { buildPage, parsePageQuery } from "../paging.js";
 import {
     getFollowUpSortKey,
@@ -10,7 +11,7 @@ import {
 import { parseInput, parsePathId } from "../validation.js";
 import { dateSortKeySchema, followUpFilterSchema } from "./recordFilters.js";
 
-export const createFollowUpsRouter = ({ database, writer }) => {
+export const createFollowUpsRouter = ({ database, writer, clock }) => {
     const router = Router();
 
     router.get("/followups", (request, response) => {
@@ -25,9 +26,11 @@ export const createFollowUpsRouter = ({ database, writer }) => {
 
     router.patch("/followups/:id", async (request, response) => {
         const id = parsePathId(request, "follow-up");
-        const { done } = parseInput(followUpUpdateSchema, request.body);
+        const today = getCallerDate(request, clock);
+        const { done, doneDate = today } = parseInput(followUpUpdateSchema, request.body);
+        const change = { id, done, doneDate: doneDate < today ? doneDate : today };
         const user = request.caller;
-        response.json(await writer.write(() => setFollowUpDone(database, { id, done }, { user })));
+        response.json(await writer.write(() => setFollowUpDone(database, change, { user })));
     });
 
     return router;

@@ -1,6 +1,6 @@
 import { Router } from "express";
 import { z } from "zod";
-import { invitationSchema, userUpdateSchema } from "../../rules/accounts.js";
+import { invitationSchema, isSupervisor, userUpdateSchema } from "../../rules/accounts.js";
 import { assertEmailAvailable, issueInvitationCode } from "../accounts/codes.js";
 import { ApiError, createMissingError } from "../errors.js";
 import { buildInvitationMail } from "../mail/messages.js";
@@ -13,6 +13,7 @@ import {
     getUserPage,
     hasActiveSupervisor,
     insertUser,
+    recordDemotion,
     toSessionUser,
     toUserItem,
     updateUser,
@@ -71,6 +72,9 @@ export const createUsersRouter = ({ database, writer, clock, mailer, settings })
                 throw createMissingError("user");
             }
             updateUser(database, user, changes);
+            if (isSupervisor(user) && changes.role === "rep") {
+                recordDemotion(database, user.pk, clock.getNow());
+            }
             // Throwing rolls the update back.
             if (!hasActiveSupervisor(database, orgPk)) {
                 throw new ApiError(

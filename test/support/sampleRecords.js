@@ -11,8 +11,9 @@ import {
 } from "./records.js";
 import { createItem } from "./territory.js";
 
-export const SAMPLE_DATE = "2027-03-31";
-export const SAMPLE_NOW = "2027-03-31T13:00:00.000Z";
+// In the past, because the crash test corrects this day on a server that uses the system clock.
+export const SAMPLE_DATE = "2021-03-31";
+export const SAMPLE_NOW = "2021-03-31T13:00:00.000Z";
 
 /** Returns an audit with one line of every kind, a photo and a follow-up. */
 export const buildSampleAudit = ({ user, day, items }) => {
@@ -25,10 +26,10 @@ export const buildSampleAudit = ({ user, day, items }) => {
         placements: [{ productId, eyeLevel: true, planogramOk: false, note: "Top shelf" }],
         competitors: [{ brand: items.competitors.name, product: "Cola", price: 12.5, note: "" }],
         stock: [{ productId, shelfQty: 0, storeQty: null }],
-        damages: [{ productId, qty: 2, reason: "expired", expiryDate: "2027-03-01", photoKey }],
+        damages: [{ productId, qty: 2, reason: "expired", expiryDate: "2021-03-01", photoKey }],
         promos: [{ campaignId: items.campaigns.id, visible: true, posm: false, photoKey: null }],
         photos: [{ step: 5, key: photoKey }],
-        followUp: { dueDate: "2027-04-02", task: "Bring the chiller" },
+        followUp: { dueDate: "2021-04-02", task: "Bring the chiller" },
     });
 };
 

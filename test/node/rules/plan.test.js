@@ -9,8 +9,13 @@ const OUTLETS = [
     { id: "unscheduled", visitWeekdays: [] },
 ];
 
-const getPlannedIds = ({ outlets = OUTLETS, followUps = [], date = WEDNESDAY } = {}) =>
-    selectPlannedOutlets({ outlets, followUps, date }).map(outlet => outlet.id);
+const getPlannedIds = ({
+    outlets = OUTLETS,
+    followUps = [],
+    date = WEDNESDAY,
+    visitedOutletIds = new Set(),
+} = {}) =>
+    selectPlannedOutlets({ outlets, followUps, date, visitedOutletIds }).map(outlet => outlet.id);
 
 test("the plan holds the outlets scheduled on the weekday", () => {
     assert.deepEqual(getPlannedIds(), ["wednesday"]);
@@ -42,4 +47,17 @@ test("future and completed follow-ups add nothing", () => {
         { outletId: "unscheduled", dueDate: WEDNESDAY, done: true },
     ];
     assert.deepEqual(getPlannedIds({ followUps }), ["wednesday"]);
+});
+
+test("a follow-up completed today keeps its outlet only when that was visited", () => {
+    const followUps = ["sunday", "unscheduled"].map(outletId => ({
+        outletId,
+        dueDate: WEDNESDAY,
+        done: true,
+        doneDate: WEDNESDAY,
+    }));
+    assert.deepEqual(getPlannedIds({ followUps, visitedOutletIds: new Set(["sunday"]) }), [
+        "wednesday",
+        "sunday",
+    ]);
 });

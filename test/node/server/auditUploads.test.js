@@ -42,7 +42,14 @@ describe("POST /audits", () => {
         const audit = buildFullAudit(fixture);
         await postJson(fixture.rep, "/audits", audit);
         const stored = await getJson(fixture.supervisor, `/audits/${audit.id}`);
-        const addedLineFields = ["productName", "productSku", "campaignName", "uploaded", "done"];
+        const addedLineFields = [
+            "productName",
+            "productSku",
+            "productOurs",
+            "campaignName",
+            "uploaded",
+            "done",
+        ];
         const omitAddedFields = (name, value) =>
             addedLineFields.includes(name) ? undefined : value;
         assertFields(JSON.parse(JSON.stringify(stored, omitAddedFields)), audit);
@@ -177,7 +184,7 @@ describe("POST /audits", () => {
             { flags: ["noFix"], offSite: null },
         ],
         [{ mocked: true }, { flags: ["mockedLocation"], offSite: false }],
-        [{ startedAt: "1970-01-01T06:05:00.000+06:00" }, { flags: ["clockSkew"] }],
+        [{ startedAt: "1970-01-01T06:05:00.000+06:00" }, { flags: ["clockSkew", "dayMismatch"] }],
         [{ submittedAt: "2027-04-05T10:00:00.000+06:00" }, { flags: ["clockSkew"] }],
     ];
     for (const [overrides, expected] of flagCases) {
