@@ -13,6 +13,7 @@ import { createUploadQueue } from "./queue/uploadQueue.js";
 import { createQueryCache } from "./storage/queryCache.js";
 import { openRecordStore } from "./storage/recordStore.js";
 import { createScopedStorage } from "./storage/scopedStorage.js";
+import { isClockConfirmed } from "./views/clockCheck.js";
 import { mergeDay } from "./views/today.js";
 
 const openDownloads = async ({ api, storage, userId }) => {
@@ -67,9 +68,20 @@ export const openWorkspace = async ({ device, sessionClient, startTimer }) => {
     });
 
     const getServerDay = downloads.serverDay.getDay;
+    const hasConfirmedClock = () =>
+        isClockConfirmed({
+            clockSkewMs: connectionStore.getState().clockSkewMs,
+            lastRefresh: refreshScheduler.store.getState().lastRefresh,
+        });
     const getDay = date => {
         const { records } = recordStore.store.getState();
-        return mergeDay({ records, serverDay: getServerDay(date), userId, date });
+        return mergeDay({
+            records,
+            serverDay: getServerDay(date),
+            userId,
+            date,
+            ignoresMisdated: hasConfirmedClock(),
+        });
     };
     const audits = createAuditCaptures({ clock, photos, recordStore, getDay });
 
@@ -91,6 +103,7 @@ export const openWorkspace = async ({ device, sessionClient, startTimer }) => {
     return {
         api,
         connectionStore,
+        storage,
         recordStore,
         queue,
         uploadBatches,
@@ -98,7 +111,13 @@ export const openWorkspace = async ({ device, sessionClient, startTimer }) => {
         ...downloads,
         queryCache: createQueryCache(storage),
         audits,
-        attendance: createAttendanceActions({ userId, clock, recordStore, getServerDay }),
+        attendance: createAttendanceActions({
+            userId,
+            clock,
+            recordStore,
+            getServerDay,
+            hasConfirmedClock,
+        }),
         visits: createVisitActions({ clock, recordStore, getDay }),
         failedUploads: createFailedUploadActions({ recordStore, photos }),
         getDay,

@@ -6,6 +6,7 @@ import { sendXhrRequest } from "../Api/xhrTransport.js";
 import { startTimer } from "../Sync/concurrency.js";
 import { createSessionManager } from "../Sync/sessionManager.js";
 import { createClockStore } from "./clockStore.js";
+import { invalidateStoredQueries } from "./storedQuery.js";
 import { SyncContext } from "./syncContext.js";
 
 // Requests are always attempted, because the device's network state is only a hint.
@@ -26,12 +27,7 @@ const useWorkspaceQueryClient = workspace => {
     const { queryClient } = scope;
 
     useEffect(
-        () =>
-            workspace?.uploadBatches.subscribe(() =>
-                queryClient.invalidateQueries({
-                    predicate: query => query.meta?.isStored === true,
-                }),
-            ),
+        () => workspace?.uploadBatches.subscribe(() => invalidateStoredQueries(queryClient)),
         [workspace, queryClient],
     );
 

@@ -1,7 +1,7 @@
 import { useContext } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
-import { isClockWrong } from "../Sync/views/clockCheck.js";
+import { isClockConfirmed, isClockWrong } from "../Sync/views/clockCheck.js";
 import { useClockValue } from "./clock.js";
 import { SyncContext, useSessionState, useWorkspace } from "./syncContext.js";
 
@@ -29,18 +29,23 @@ export const useIsOnline = () => useConnectionState(state => state.isOnline);
 const getRoundedSkewMs = ({ clockSkewMs }) =>
     clockSkewMs === null ? null : Math.floor(clockSkewMs / MINUTE_MS + 0.5) * MINUTE_MS;
 
-export const useConnection = () => {
-    const { refreshScheduler, refreshAll } = useWorkspace();
-    const { lastRefresh, isRefreshing, error } = useStore(refreshScheduler.store);
+export const useRefreshAll = () => useWorkspace().refreshAll;
+
+const useRefreshState = selector => useStore(useWorkspace().refreshScheduler.store, selector);
+
+export const useIsClockWrong = () => {
     const clockSkewMs = useConnectionState(getRoundedSkewMs);
-    const lastServerTimeMs = lastRefresh?.serverTimeMs;
-    return {
-        isOnline: useIsOnline(),
-        isClockWrong: useClockValue(now => isClockWrong({ now, clockSkewMs, lastServerTimeMs })),
-        clockSkewMs,
-        lastRefreshAt: lastRefresh?.at ?? null,
-        isRefreshing,
-        refreshError: error,
-        refreshAll,
-    };
+    const lastServerTimeMs = useRefreshState(state => state.lastRefresh?.serverTimeMs);
+    return useClockValue(now => isClockWrong({ now, clockSkewMs, lastServerTimeMs }));
+};
+
+export const useIsClockConfirmed = () => {
+    const { refreshScheduler } = useWorkspace();
+    // `lastRefresh` needs no subscription: it changes only after a response has set `clockSkewMs`.
+    return useConnectionState(({ clockSkewMs }) =>
+        isClockConfirmed({
+            clockSkewMs,
+            lastRefresh: refreshScheduler.store.getState().lastRefresh,
+        }),
+    );
 };

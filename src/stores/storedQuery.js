@@ -6,11 +6,16 @@ import { useWorkspace } from "./syncContext.js";
 
 const STORED_QUERY_META = { isStored: true };
 
+export const invalidateStoredQueries = queryClient =>
+    queryClient.invalidateQueries({ predicate: query => query.meta?.isStored === true });
+
+/** Appends the role, so that a demoted supervisor reads no earlier response, cached or stored. */
+const useRoleQueryKey = queryKey => [...queryKey, useUser().role];
+
 /** Returns the query for the stored copy of `queryKey`, and a wrapper that keeps that copy current. */
 const useStoredCopy = (queryKey, enabled) => {
     const { queryCache } = useWorkspace();
-    // A supervisor who becomes a rep must not read what they fetched before.
-    const queryHash = hashKey([useUser().role, queryKey]);
+    const queryHash = hashKey(queryKey);
     const copyQuery = useQuery({
         queryKey: ["storedCopy", queryHash],
         queryFn: () => queryCache.readResponse(queryHash),
@@ -55,9 +60,10 @@ const combineQueries = (query, copyQuery) => {
 
 /** Like `useQuery`, but shows the last response from storage until, or unless, a new one arrives. */
 export const useStoredQuery = ({ queryKey, queryFn, enabled = true }) => {
-    const { copyQuery, storeResult } = useStoredCopy(queryKey, enabled);
+    const roleQueryKey = useRoleQueryKey(queryKey);
+    const { copyQuery, storeResult } = useStoredCopy(roleQueryKey, enabled);
     const query = useQuery({
-        queryKey,
+        queryKey: roleQueryKey,
         queryFn: context => storeResult(queryFn(context)),
         enabled,
         meta: STORED_QUERY_META,
@@ -68,9 +74,10 @@ export const useStoredQuery = ({ queryKey, queryFn, enabled = true }) => {
 
 /** Like `useStoredQuery` for a list of `{items, next}` pages. Only the first page is stored. */
 export const useStoredPages = ({ queryKey, fetchPage, enabled = true }) => {
-    const { copyQuery, storeResult } = useStoredCopy(queryKey, enabled);
+    const roleQueryKey = useRoleQueryKey(queryKey);
+    const { copyQuery, storeResult } = useStoredCopy(roleQueryKey, enabled);
     const query = useInfiniteQuery({
-        queryKey,
+        queryKey: roleQueryKey,
         queryFn: ({ pageParam: cursor, signal }) => {
             const request = fetchPage({ cursor, signal });
             return cursor === null ? storeResult(request) : request;

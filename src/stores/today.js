@@ -2,7 +2,7 @@ import { useCallback, useMemo } from "react";
 import { getAttendanceDayId, getDayStatus } from "../../rules/attendance.js";
 import { mergeDay, mergeVisits } from "../Sync/views/today.js";
 import { useClockValue, useNow, useToday } from "./clock.js";
-import { useUser } from "./session.js";
+import { useIsClockConfirmed, useUser } from "./session.js";
 import { useRecordView, useWorkspace } from "./syncContext.js";
 
 export { useNow, useToday };
@@ -18,9 +18,11 @@ const useTodayIdentity = () => {
 
 const useTodayView = mergeSources => {
     const identity = useTodayIdentity();
+    const ignoresMisdated = useIsClockConfirmed();
     const deriveValue = useCallback(
-        (records, { day }) => mergeSources({ records, serverDay: day, ...identity }),
-        [mergeSources, identity],
+        (records, { day }) =>
+            mergeSources({ records, serverDay: day, ignoresMisdated, ...identity }),
+        [mergeSources, ignoresMisdated, identity],
     );
     return useRecordView(deriveValue, useWorkspace().serverDay.store);
 };
@@ -35,3 +37,9 @@ export const useTodayAttendance = () => {
 export const useTodayVisits = () => useTodayView(mergeVisits);
 
 export const useSubmitMissedVisit = () => useWorkspace().visits.submitMissedVisit;
+
+const listCompletedFollowUps = ({ serverDay, dayId }) =>
+    (serverDay?.id === dayId && serverDay.completedFollowUps) || [];
+
+/** Returns the follow-ups that the server has as completed today at the outlets visited today. */
+export const useTodayCompletedFollowUps = () => useTodayView(listCompletedFollowUps);

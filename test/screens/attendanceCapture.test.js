@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { test } from "node:test";
 import { FIX_TIMEOUT_MS } from "../../rules/limits.js";
 import { fillShelf, startAudit } from "../support/auditWizard.js";
@@ -164,5 +165,22 @@ test("End Day without signal shows what is still to send", async t => {
     await phone.tap("Submit check-out");
 
     await phone.waitForText(/^1 record waiting/);
+    await phone.assertAccessible();
+});
+
+test("the Dashboard shows the corrected times of the day", async t => {
+    const { openRepPhone, supervisor, rep } = await createRepScenario(t, { hasOpenDay: true });
+    await supervisor.post("/attendance/corrections", {
+        id: randomUUID(),
+        userId: rep.user.id,
+        date: TEST_DATE,
+        checkInAt: `${TEST_DATE}T07:35:00.000+06:00`,
+        reason: "Started at the depot",
+    });
+
+    const phone = await openRepPhone();
+
+    await phone.waitForText("07:35");
+    await phone.waitForText("Corrected");
     await phone.assertAccessible();
 });

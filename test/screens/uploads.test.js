@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { createAuditScenario, openWizard, waitForUploadedAudit } from "../support/auditScenario.js";
-import { fillAudit, fillShelf, submitAudit } from "../support/auditWizard.js";
+import { fillAudit, fillShelf, startAudit, submitAudit } from "../support/auditWizard.js";
 import { openPhone } from "../support/browser.js";
 import { openMenuItem, tapDialogButton } from "../support/navigation.js";
 import { startDay } from "../support/workingDay.js";
@@ -92,4 +92,22 @@ test("a draft is resumed from Uploads, and can be deleted there", async t => {
     await tapDialogButton(phone, "Delete");
 
     await phone.waitForText("Everything is sent");
+});
+
+test("discarding a rejected check-in warns about the visits that depend on it", async t => {
+    const { server, rep, outlet } = await createAuditScenario(t);
+    server.addFault({ type: "reject", method: "POST", path: "/attendance" });
+    const phone = await openPhone(t, { server, account: rep });
+    await startDay(phone);
+    await startAudit(phone, outlet.name);
+    await fillAudit(phone);
+    await submitAudit(phone);
+    await phone.tap("Back to Dashboard");
+    await openMenuItem(phone, "Uploads");
+
+    await phone.tap("Discard");
+
+    await phone.waitForText(
+        /Its 1 visit can then be sent only after your supervisor adds this day/,
+    );
 });

@@ -1,10 +1,10 @@
-import { useConnection } from "../../stores/session.js";
+import { useRefreshAll } from "../../stores/session.js";
 import ErrorState from "./ErrorState.jsx";
 import LoadingState from "./LoadingState.jsx";
 
 /** Renders `children` once `list`, a stored list's `{isLoading, error}`, has something to show. */
 const StoredListState = ({ list, isLoading, children }) => {
-    const { refreshAll } = useConnection();
+    const refreshAll = useRefreshAll();
     if (list.error) {
         return <ErrorState error={list.error} onRetry={refreshAll} />;
     }

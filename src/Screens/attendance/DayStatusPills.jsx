@@ -1,6 +1,6 @@
-import { Edit2 } from "react-native-feather";
 import { DAY_STATUS_LABELS } from "../../../rules/attendance.js";
 import { Pill } from "../../Components/index.js";
+import CorrectedPill from "./CorrectedPill.jsx";
 import { DAY_STATUS_TONES } from "./dayText.js";
 import UnsentPill from "./UnsentPill.jsx";
 
@@ -10,7 +10,7 @@ const DayStatusPills = ({ day }) => (
         {day.status !== "closed" && (
             <Pill dot label={DAY_STATUS_LABELS[day.status]} tone={DAY_STATUS_TONES[day.status]} />
         )}
-        {day.corrections.length > 0 && <Pill icon={Edit2} label="Corrected" tone="violet" />}
+        {day.corrections.length > 0 && <CorrectedPill />}
         <UnsentPill uploadState={day.uploadState} />
     </>
 );

@@ -22,7 +22,6 @@ const mergeRecord = (serverDay, record, { records, user, now }) => {
     );
     const times = getEffectiveTimes(day);
     const localVisits = mergeVisits({ records, dayId: day.id });
-    const unsentVisitCount = localVisits.filter(visit => visit.uploadState !== "submitted").length;
     return {
         ...day,
         effectiveCheckInAt: times.checkInAt,
@@ -30,8 +29,9 @@ const mergeRecord = (serverDay, record, { records, user, now }) => {
         status: getDayStatus(times, now),
         minutesWorked: getMinutesWorked(times),
         corrections: day.corrections ?? [],
-        flags: [...new Set([...(day.flags ?? []), ...getDayTimeFlags(day)])],
-        visitCount: Math.max(localVisits.length, (day.visitCount ?? 0) + unsentVisitCount),
+        flags: [...new Set([...(day.flags ?? []), ...getDayTimeFlags(times)])],
+        // Not a sum: a queued visit whose response was lost is in the server's count already.
+        visitCount: Math.max(localVisits.length, day.visitCount ?? 0),
         uploadState: record.state,
     };
 };

@@ -1,11 +1,11 @@
 import { Clock } from "react-native-feather";
 import { describeTimestamp, toCaptureTimestamp } from "../../../rules/dates.js";
 import { Notice } from "../../Components/index.js";
-import { useConnection } from "../../stores/session.js";
+import { useIsClockWrong } from "../../stores/session.js";
 import { useNow } from "../../stores/today.js";
 
 const ClockNotice = () => {
-    const { isClockWrong } = useConnection();
+    const isClockWrong = useIsClockWrong();
     const phoneTime = describeTimestamp(toCaptureTimestamp(useNow()));
     if (!isClockWrong) {
         return null;

@@ -3,7 +3,7 @@ import { CheckSquare } from "react-native-feather";
 import StoredListState from "../../Components/feedback/StoredListState.jsx";
 import { EmptyState, Notice, Screen, SearchList } from "../../Components/index.js";
 import { useFollowUps } from "../../stores/followUps.js";
-import { useConnection } from "../../stores/session.js";
+import { useRefreshAll } from "../../stores/session.js";
 import FollowUpCard from "./FollowUpCard.jsx";
 
 const getSearchValues = followUp => [followUp.task, followUp.outletName, followUp.userName];
@@ -11,7 +11,7 @@ const getSearchValues = followUp => [followUp.task, followUp.outletName, followU
 const FollowUps = () => {
     const followUps = useFollowUps();
     const { items, isTruncated, setFollowUpDone } = followUps;
-    const { refreshAll } = useConnection();
+    const refreshAll = useRefreshAll();
 
     const renderFollowUp = useCallback(
         ({ item }) => <FollowUpCard followUp={item} onSetDone={setFollowUpDone} />,

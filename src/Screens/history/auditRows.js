@@ -19,6 +19,10 @@ const getSearchText = row => {
     return searchTextsByRow.get(row);
 };
 
+/** The server searches by the distributor's code but does not return it. */
+export const addDistributorCodes = (rows, distributorsById) =>
+    rows.map(row => ({ ...row, distributorCode: distributorsById.get(row.distributorId)?.code }));
+
 /** Applies the filters of GET /audits to `rows` that are already on the phone. */
 export const filterAuditRows = (rows, filters) => {
     const query = foldText(filters.q ?? "");

@@ -4,7 +4,7 @@ import { useLocalAudits } from "../../stores/audits.js";
 import { useList } from "../../stores/lists.js";
 import { useApi } from "../../stores/session.js";
 import { useStoredPages } from "../../stores/storedQuery.js";
-import { filterAuditRows, mergeAuditRows } from "./auditRows.js";
+import { addDistributorCodes, filterAuditRows, mergeAuditRows } from "./auditRows.js";
 
 const PAGE_SIZE = 50;
 
@@ -54,16 +54,19 @@ export const useAuditRows = (baseFilters, narrowedFilters = null) => {
     const query = narrowedFilters ? narrowedQuery : baseQuery;
     const filters = narrowedFilters ?? baseFilters;
     const hasServerAnswer = query.items.length > 0 || !(query.isLoading || query.error);
+    const distributorsById = useList("distributors", { enabled: Boolean(filters?.q) }).byId;
+    const baseRows = useMemo(
+        () => addDistributorCodes(baseQuery.items, distributorsById),
+        [baseQuery.items, distributorsById],
+    );
 
     const rows = useMemo(() => {
         if (filters === null) {
             return [];
         }
-        const serverRows = hasServerAnswer
-            ? query.items
-            : filterAuditRows(baseQuery.items, filters);
+        const serverRows = hasServerAnswer ? query.items : filterAuditRows(baseRows, filters);
         return mergeAuditRows(filterAuditRows(localRows, filters), serverRows);
-    }, [hasServerAnswer, query.items, baseQuery.items, localRows, filters]);
+    }, [hasServerAnswer, query.items, baseRows, localRows, filters]);
 
     return { query, rows };
 };

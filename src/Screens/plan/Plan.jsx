@@ -7,7 +7,7 @@ import { getRouteLengthMeters, MAX_ROUTED_STOP_COUNT } from "../../../rules/rout
 import StoredListState from "../../Components/feedback/StoredListState.jsx";
 import { AppText, Button, Card, Column, EmptyState, List, Screen } from "../../Components/index.js";
 import { useFollowUps } from "../../stores/followUps.js";
-import { useConnection } from "../../stores/session.js";
+import { useRefreshAll } from "../../stores/session.js";
 import { useToday } from "../../stores/today.js";
 import NoOutletsState from "../outlets/NoOutletsState.jsx";
 import { useVisitStates } from "../outlets/useVisitStates.js";
@@ -42,7 +42,7 @@ const StopList = ({ plan, onOpenOutlet }) => {
     const { stops, nextStop } = plan;
     const today = useToday();
     const visitStates = useVisitStates();
-    const { refreshAll } = useConnection();
+    const refreshAll = useRefreshAll();
     const followUps = useFollowUps().items;
     const dueOutletIds = useMemo(
         () =>

@@ -4,21 +4,32 @@ import { hasVisitSchedule, selectPlannedOutlets } from "../../../rules/plan.js";
 import { useFollowUps } from "../../stores/followUps.js";
 import { useList } from "../../stores/lists.js";
 import { useUser } from "../../stores/session.js";
-import { useTodayAttendance, useTodayVisits } from "../../stores/today.js";
+import {
+    useTodayAttendance,
+    useTodayCompletedFollowUps,
+    useTodayVisits,
+} from "../../stores/today.js";
 import { buildStops, findNextStop, reorderRemainingStops, updatePlanOrder } from "./planOrder.js";
 import { useStoredPlanOrder } from "./useStoredPlanOrder.js";
 
-const usePlannedOutlets = date => {
+const usePlannedOutlets = (date, visits) => {
     const user = useUser();
     const outlets = useList("outlets");
     const followUps = useFollowUps();
+    const completedFollowUps = useTodayCompletedFollowUps();
     const assignedOutlets = useMemo(
         () => outlets.items.filter(outlet => outlet.assignedUserId === user.id),
         [outlets.items, user.id],
     );
     const plannedOutlets = useMemo(
-        () => selectPlannedOutlets({ outlets: assignedOutlets, followUps: followUps.items, date }),
-        [assignedOutlets, followUps.items, date],
+        () =>
+            selectPlannedOutlets({
+                outlets: assignedOutlets,
+                followUps: [...followUps.items, ...completedFollowUps],
+                date,
+                visitedOutletIds: new Set(visits.map(visit => visit.outletId)),
+            }),
+        [assignedOutlets, followUps.items, completedFollowUps, date, visits],
     );
     const isLoading = outlets.isLoading || followUps.isLoading;
     return { outlets, assignedOutlets, plannedOutlets, isLoading };
@@ -34,7 +45,7 @@ export const useDayPlan = () => {
     const { date, day } = useTodayAttendance();
     const visits = useTodayVisits();
     const origin = useCheckInPosition(day);
-    const { outlets, assignedOutlets, plannedOutlets, isLoading } = usePlannedOutlets(date);
+    const { outlets, assignedOutlets, plannedOutlets, isLoading } = usePlannedOutlets(date, visits);
     const { storedOrder, isPending, saveOrder } = useStoredPlanOrder();
     const key = day?.checkInAt ?? date;
     const isReady = !isLoading && !isPending;

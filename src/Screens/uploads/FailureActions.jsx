@@ -1,4 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
+import { describeCount } from "../../../rules/numbers.js";
 import { Button, ButtonRow, confirmAction } from "../../Components/index.js";
 import { useFailedUploadActions } from "../../stores/uploads.js";
 
@@ -22,6 +23,20 @@ const SEPARATE_AUDIT_QUESTION = {
     confirmLabel: "Send as well",
 };
 
+const getDiscardQuestion = ({ state, blockedVisitCount }) => {
+    if (state !== "failed") {
+        return DISCARD_PHOTOS_QUESTION;
+    }
+    if (blockedVisitCount === 0) {
+        return DISCARD_RECORD_QUESTION;
+    }
+    const visitCountText = describeCount(blockedVisitCount, "visit");
+    return {
+        ...DISCARD_RECORD_QUESTION,
+        message: `${DISCARD_RECORD_QUESTION.message} Its ${visitCountText} can then be sent only after your supervisor adds this day.`,
+    };
+};
+
 const runIfConfirmed = async (question, action) => {
     if (await confirmAction(question)) {
         await action();
@@ -33,7 +48,7 @@ const FailureActions = ({ upload }) => {
     const { retryUpload, discardUpload, resendAsNewAudit } = useFailedUploadActions();
     const { key, id, state, draft, isConflict, isEdited } = upload;
     const isRecordFailed = state === "failed";
-    const discardQuestion = isRecordFailed ? DISCARD_RECORD_QUESTION : DISCARD_PHOTOS_QUESTION;
+    const discardQuestion = getDiscardQuestion(upload);
 
     return (
         <ButtonRow>

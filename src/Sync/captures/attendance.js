@@ -29,7 +29,22 @@ const toCaptureFields = (prefix, { capturedAt, fix, photoKey }) => ({
     [`${prefix}PhotoKey`]: photoKey,
 });
 
-export const createAttendanceActions = ({ userId, clock, recordStore, getServerDay }) => {
+/** Returns true when the server holds all captures of `record` and found their date to be wrong. */
+export const isMisdatedRecord = record =>
+    record?.state === "submitted" && Boolean(record.serverRow.misdated);
+
+const listPhotoKeys = record => record.photos.map(photo => photo.key);
+
+export const createAttendanceActions = ({
+    userId,
+    clock,
+    recordStore,
+    getServerDay,
+    hasConfirmedClock,
+}) => {
+    const isCurrentRecord = record =>
+        Boolean(record) && !(isMisdatedRecord(record) && hasConfirmedClock());
+
     // The photo key is rebuilt, because midnight can pass between making it and the capture.
     const resolveCapture = ({ fix, photoKey, capturedAt = toCaptureTimestamp(clock.getNow()) }) => {
         const date = getCaptureDate(capturedAt);
@@ -42,14 +57,21 @@ export const createAttendanceActions = ({ userId, clock, recordStore, getServerD
         const capture = resolveCapture(input);
         const { id, date, capturedAt, photoKey } = capture;
         const body = getCheckInBody({ id, date, ...toCaptureFields("checkIn", capture) });
-        const record = queueRecord(createRecord("attendance", id, { capturedAt }), body, [
-            photoKey,
-        ]);
-        await recordStore.updateRecord(record.key, current => current ?? record);
+        await recordStore.updateRecord(getRecordKey("attendance", id), current => {
+            if (isCurrentRecord(current)) {
+                return current;
+            }
+            // The photos of a replaced record may still be queued.
+            const record = createRecord("attendance", id, {
+                capturedAt,
+                photos: current?.photos ?? [],
+            });
+            return queueRecord(record, body, [...listPhotoKeys(record), photoKey]);
+        });
     };
 
     // The day may have been started on another phone, or before a reinstall.
-    const adoptServerDay = ({ id, date }) => {
+    const createRecordFromServerDay = ({ id, date }, photos = []) => {
         const day = getServerDay(date);
         if (!day?.checkInAt) {
             throw createDayRequiredError(
@@ -57,24 +79,28 @@ export const createAttendanceActions = ({ userId, clock, recordStore, getServerD
             );
         }
         const body = getCheckInBody(day);
-        return createRecord("attendance", id, { capturedAt: day.checkInAt, body, serverRow: body });
+        return createRecord("attendance", id, {
+            capturedAt: day.checkInAt,
+            body,
+            serverRow: body,
+            photos,
+        });
     };
 
     const endDay = async input => {
         const capture = resolveCapture(input);
         await recordStore.updateRecord(getRecordKey("attendance", capture.id), current => {
-            if (current?.body.checkOutAt) {
+            if (isCurrentRecord(current) && current.body.checkOutAt) {
                 return current;
             }
-            const record = current ?? adoptServerDay(capture);
+            const record = isCurrentRecord(current)
+                ? current
+                : createRecordFromServerDay(capture, current?.photos);
             const body = parseOrThrow(attendanceDaySchema, {
                 ...record.body,
                 ...toCaptureFields("checkOut", capture),
             });
-            return queueRecord(record, body, [
-                ...record.photos.map(photo => photo.key),
-                capture.photoKey,
-            ]);
+            return queueRecord(record, body, [...listPhotoKeys(record), capture.photoKey]);
         });
     };
 

@@ -29,14 +29,15 @@ export const createVisitActions = ({ clock, recordStore, getDay }) => {
         await recordStore.updateRecord(record.key, current => current ?? record);
     };
 
-    /** Replaces any earlier change of `followUp`, and keeps the row so that it can be unticked. */
+    /** Replaces any earlier change of `followUp`, and keeps the row so that it can be reopened. */
     const setFollowUpDone = async (followUp, done) => {
         const record = createRecord("followUp", followUp.id, {
             capturedAt: getTimestamp(),
             outletName: followUp.outletName,
             followUp,
         });
-        await recordStore.updateRecord(record.key, () => queueRecord(record, { done }, []));
+        const body = done ? { done, doneDate: getCaptureDate(record.capturedAt) } : { done };
+        await recordStore.updateRecord(record.key, () => queueRecord(record, body, []));
     };
 
     return { submitMissedVisit, setFollowUpDone };

@@ -1,5 +1,5 @@
-import { getCaptureDate, toLocalDate } from "../../../rules/dates.js";
-import { getUploadState, requeueRecord } from "../queue/record.js";
+import { toLocalDate } from "../../../rules/dates.js";
+import { listRecordDates, reconcileRecords } from "./reconcileRecords.js";
 
 /** Waits for all of `promises`, then rejects with the first failure if there was one. */
 const waitForAll = async promises => {
@@ -7,20 +7,16 @@ const waitForAll = async promises => {
     await Promise.all(promises);
 };
 
-const reconcileRecord = (record, { today, serverDate, isDayOnServer }) => {
-    const captureDate = getCaptureDate(record.capturedAt);
-    if (captureDate !== today) {
-        // With a wrong phone clock, the records of `serverDate` are needed again once it is set right.
-        return getUploadState(record) === "submitted" && captureDate !== serverDate ? null : record;
+const downloadRecordDays = async ({ serverDay, records, today }) => {
+    const daysByDate = new Map();
+    for (const date of listRecordDates(records)) {
+        const day = date === today ? serverDay.getDay(date) : await serverDay.downloadDay(date);
+        daysByDate.set(date, day);
     }
-    // A server that has lost a day it had accepted was restored from a backup.
-    return isDayOnServer || record.type === "followUp" ? record : requeueRecord(record);
+    return daysByDate;
 };
 
-/**
- * Downloads what has changed on the server, then removes the records of other dates that the
- * download reflects in full. Today's records stay, so that they can be opened offline.
- */
+/** Downloads what has changed on the server, then reconciles the accepted records with it. */
 export const refreshData = async ({
     api,
     clock,
@@ -42,12 +38,11 @@ export const refreshData = async ({
         lastVisits.refresh(),
     ]);
     const serverDate = toLocalDate(new Date(getServerTimeMs()));
-    const isDayOnServer = serverDay.getDay(today) !== null;
-    for (const { key, revision } of acceptedRecords) {
-        await recordStore.updateRecord(key, record =>
-            record?.revision === revision
-                ? reconcileRecord(record, { today, serverDate, isDayOnServer })
-                : record,
-        );
-    }
+    await reconcileRecords(recordStore, {
+        records: acceptedRecords,
+        daysByDate: await downloadRecordDays({ serverDay, records: acceptedRecords, today }),
+        openFollowUps: serverFollowUps.store.getState().items,
+        // Today's records are read offline. Those of `serverDate` are, once a wrong clock is corrected.
+        keptDates: [today, serverDate],
+    });
 };

@@ -23,5 +23,8 @@ export const openServerDay = async ({ api, storage, userId }) => {
         }
     };
 
-    return { store, getDay, refresh };
+    /** Resolves with the server's day on `date`, or null, without storing it. */
+    const downloadDay = async date => (await getDayIfChanged(api, { userId, date })).data;
+
+    return { store, getDay, refresh, downloadDay };
 };

@@ -11,3 +11,16 @@ export const isClockWrong = ({ now, clockSkewMs, lastServerTimeMs }) => {
         isClockSkewed(nowMs, Math.max(nowMs, lastServerTimeMs ?? nowMs))
     );
 };
+
+/**
+ * Returns true when the phone's clock agreed with the server's at the latest response or, with no
+ * response since launch, at `lastRefresh`.
+ */
+export const isClockConfirmed = ({ clockSkewMs, lastRefresh }) => {
+    if (clockSkewMs !== null) {
+        return !isClockSkewed(clockSkewMs, 0);
+    }
+    return (
+        Boolean(lastRefresh) && !isClockSkewed(Date.parse(lastRefresh.at), lastRefresh.serverTimeMs)
+    );
+};

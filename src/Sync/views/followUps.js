@@ -14,7 +14,7 @@ const toFollowUp = ({ id, outletId, outletName, body, state }, user) => ({
 });
 
 /**
- * Returns the open follow-ups and those ticked on `today`, earliest due first: the server's list
+ * Returns the open follow-ups and those completed on `today`, earliest due first: the server's list
  * with the local `records` that it does not reflect yet applied to it.
  */
 export const mergeFollowUps = ({ serverFollowUps: { items, metadata }, records, user, today }) => {
@@ -38,7 +38,7 @@ export const mergeFollowUps = ({ serverFollowUps: { items, metadata }, records, 
         if (body.done && getCaptureDate(capturedAt) !== today) {
             rowsById.delete(id);
         } else {
-            rowsById.set(id, { ...followUp, done: body.done, uploadState: state });
+            rowsById.set(id, { ...followUp, ...body, uploadState: state });
         }
     }
 

@@ -1,17 +1,20 @@
-import { getAttendanceDayId, getMinutesWorked } from "../../../rules/attendance.js";
-import { pickCaptureFields } from "../captures/attendance.js";
+import { getAttendanceDayId } from "../../../rules/attendance.js";
+import { isMisdatedRecord, pickCaptureFields } from "../captures/attendance.js";
 import { findRecord } from "../queue/record.js";
 import { createTimeComparator } from "../sorting.js";
 
 /**
  * Returns the day of `userId` on `date` from the local `records` and the server's copy, or null
  * before a check-in. The server's captures win, since the first to arrive counts. Corrections are
- * passed through and decide nothing, so they never block a capture.
+ * passed through and decide nothing, so they never block a capture. With `ignoresMisdated`, captures
+ * that a wrong clock stored under `date` are left out, so that the real day can start.
  */
-export const mergeDay = ({ records, serverDay, userId, date }) => {
+export const mergeDay = ({ records, serverDay, userId, date, ignoresMisdated }) => {
     const id = getAttendanceDayId(userId, date);
-    const record = findRecord(records, "attendance", id);
-    const sources = [serverDay, record?.serverRow, record?.body].filter(day => day?.id === id);
+    const storedRecord = findRecord(records, "attendance", id);
+    const record = ignoresMisdated && isMisdatedRecord(storedRecord) ? null : storedRecord;
+    const validServerDay = ignoresMisdated && serverDay?.misdated ? null : serverDay;
+    const sources = [validServerDay, record?.serverRow, record?.body].filter(day => day?.id === id);
     const checkInSource = sources.find(day => day.checkInAt);
     if (!checkInSource) {
         return null;
@@ -24,7 +27,6 @@ export const mergeDay = ({ records, serverDay, userId, date }) => {
         id,
         date,
         ...captures,
-        minutesWorked: getMinutesWorked(captures),
         corrections: sources[0].corrections ?? [],
         uploadState: record?.state ?? "submitted",
     };

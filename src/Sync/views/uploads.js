@@ -11,6 +11,11 @@ export const countUploads = ({ records, drafts }) => {
     };
 };
 
+const countBlockedVisits = (record, records) =>
+    record.type === "attendance" && !record.serverRow
+        ? records.filter(({ body }) => body.attendanceDayId === record.id).length
+        : 0;
+
 const toUploadItem = (record, records, { recordTaskId, photoTaskId, retries }) => {
     const taskIds = [record.revision, ...record.photos.map(photo => photo.key)];
     const [nextRetry = null] = taskIds
@@ -23,6 +28,7 @@ const toUploadItem = (record, records, { recordTaskId, photoTaskId, retries }) =
         isSending: taskIds.includes(recordTaskId) || taskIds.includes(photoTaskId),
         nextRetry,
         blockingType: findBlockingRecord(records, record)?.type ?? null,
+        blockedVisitCount: countBlockedVisits(record, records),
         isConflict: isAuditConflict(record),
         isEdited: hasUnsubmittedEdits(record),
     };

@@ -15,7 +15,7 @@ import {
     Screen,
     useSchemaForm,
 } from "../../../Components/index.js";
-import { useConnection, useUser } from "../../../stores/session.js";
+import { useRefreshAll, useUser } from "../../../stores/session.js";
 import { getChangedValues } from "../getChangedValues.js";
 import StoredRecord from "../StoredRecord.jsx";
 import { useFormExit } from "../useFormExit.js";
@@ -36,7 +36,7 @@ const confirmOwnDemotion = () =>
 const PersonEditor = ({ user }) => {
     const isCurrentUser = useUser().id === user.id;
     const form = useSchemaForm(userUpdateSchema, { name: user.name, role: user.role });
-    const { refreshAll } = useConnection();
+    const refreshAll = useRefreshAll();
     const sendWrite = useSetupWrite();
     const exitForm = useFormExit(form);
 
