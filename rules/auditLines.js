@@ -80,3 +80,6 @@ export const followUpUpdateSchema = z.object({
 
 /** A blank quantity was not counted, so a line is out of stock only on a counted, empty shelf. */
 export const isOutOfStock = ({ shelfQty, storeQty }) => shelfQty === 0 && !storeQty;
+
+export const sumDamages = (audit, reason) =>
+    audit.damages.filter(line => line.reason === reason).reduce((sum, line) => sum + line.qty, 0);

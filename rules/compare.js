@@ -1,4 +1,5 @@
 import { getShelfShare } from "./audit.js";
+import { sumDamages } from "./auditLines.js";
 import { foldText } from "./text.js";
 
 /**
@@ -33,9 +34,6 @@ const compareLines = (olderLines, newerLines, { idField, nameField, valueFields 
     });
     return sortByName(rows);
 };
-
-const sumDamages = (audit, reason) =>
-    audit.damages.filter(line => line.reason === reason).reduce((sum, line) => sum + line.qty, 0);
 
 /** Compares two audit details given in either order. */
 export const compareAudits = (firstAudit, secondAudit) => {

@@ -1,4 +1,4 @@
-import { isOutOfStock } from "../../rules/auditLines.js";
+import { isOutOfStock, sumDamages } from "../../rules/auditLines.js";
 import { MISSED_VISIT_REASON_LABELS } from "../../rules/missedVisit.js";
 import { iterateAudits } from "../queries/auditReads.js";
 import { iterateMissedVisits } from "../queries/missedVisits.js";
@@ -35,10 +35,7 @@ const createLineCountColumn = (header, listName, isCounted = () => true) => ({
 
 const createDamageColumn = (header, reason) => ({
     header,
-    getValue: audit =>
-        audit.damages
-            .filter(line => line.reason === reason)
-            .reduce((total, line) => total + line.qty, 0),
+    getValue: audit => sumDamages(audit, reason),
 });
 
 const describeCompetitorLine = ({ brand, product, price, note }) =>
@@ -59,7 +56,7 @@ const AUDIT_COLUMNS = [
     createLineCountColumn("At eye level", "placements", line => line.eyeLevel),
     createLineCountColumn("Planogram met", "placements", line => line.planogramOk),
     createLineCountColumn("Products counted", "stock"),
-    createLineCountColumn("Out of stock", "stock", isOutOfStock),
+    createLineCountColumn("Out of stock", "stock", line => line.productOurs && isOutOfStock(line)),
     createDamageColumn("Damaged units", "damaged"),
     createDamageColumn("Expired units", "expired"),
     createLineCountColumn("Promotions checked", "promos"),

@@ -18,8 +18,9 @@ import {
     createStockSheets,
 } from "../exports/visitSheets.js";
 import { createWorkbookStream } from "../exports/workbookStream.js";
+import { refreshRollups } from "../reports/refreshRollups.js";
 import { parseInput } from "../validation.js";
-import { attendanceFilterSchema, visitFilterSchema } from "./recordFilters.js";
+import { attendanceFilterSchema, findingFilterSchema, visitFilterSchema } from "./recordFilters.js";
 
 const STREAM_FACTORIES = new Map([
     ["csv", createCsvStream],
@@ -34,8 +35,8 @@ const defineSetupExport = createSheets => ({
 
 const EXPORTS = new Map([
     ["attendance", { createSheets: createAttendanceSheets, filterSchema: attendanceFilterSchema }],
-    ["audits", { createSheets: createAuditSheets, filterSchema: visitFilterSchema }],
-    ["stock", { createSheets: createStockSheets, filterSchema: visitFilterSchema }],
+    ["audits", { createSheets: createAuditSheets, filterSchema: findingFilterSchema }],
+    ["stock", { createSheets: createStockSheets, filterSchema: findingFilterSchema }],
     ["missed-visits", { createSheets: createMissedVisitSheets, filterSchema: visitFilterSchema }],
     ["outlets", defineSetupExport(createOutletSheets)],
     ["products", defineSetupExport(createProductSheets)],
@@ -45,7 +46,7 @@ const EXPORTS = new Map([
     ]),
 ]);
 
-export const createExportsRouter = ({ database, clock }) => {
+export const createExportsRouter = ({ database, writer, clock }) => {
     const router = Router();
 
     router.get("/exports/:kind.:format", async ({ caller, params, query }, response) => {
@@ -58,6 +59,9 @@ export const createExportsRouter = ({ database, clock }) => {
             throw new ApiError("forbidden", "Only a supervisor can export this list.");
         }
         const filters = parseInput(definition.filterSchema, query);
+        if (filters.finding) {
+            await refreshRollups({ database, writer });
+        }
         const sheets = definition.createSheets({ database, caller, filters, now: clock.getNow() });
 
         response.attachment(getExportFileName(params.kind, params.format, filters));
