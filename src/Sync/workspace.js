@@ -19,7 +19,7 @@ import { mergeDay } from "./views/today.js";
 const openDownloads = async ({ api, storage, userId }) => {
     const lastVisits = createLastVisits({ api, storage });
     const [lists, serverDay, serverFollowUps] = await Promise.all([
-        openTerritoryLists({ api, storage, onOutletsRemoved: lastVisits.removeLastVisits }),
+        openTerritoryLists({ api, storage }),
         openServerDay({ api, storage, userId }),
         openServerFollowUps({ api, storage }),
     ]);

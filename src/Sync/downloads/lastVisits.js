@@ -5,7 +5,10 @@ const CURSOR_NAME = "lastVisitCursor";
 
 const getValueName = outletId => `lastVisit/${outletId}`;
 
-/** Keeps the user's latest audit of each outlet, one storage value each, read only on demand. */
+/**
+ * Keeps the user's latest audit of each outlet, one storage value each, read only on demand. A value
+ * stays when its outlet is unassigned, because the cursor would not deliver it again.
+ */
 export const createLastVisits = ({ api, storage }) => {
     const downloadChanges = async initialCursor => {
         let page = { cursor: initialCursor, hasMore: true };
@@ -26,6 +29,5 @@ export const createLastVisits = ({ api, storage }) => {
     return {
         refresh,
         readLastVisit: outletId => storage.readValue(getValueName(outletId)),
-        removeLastVisits: outletIds => storage.removeValues(outletIds.map(getValueName)),
     };
 };

@@ -42,7 +42,7 @@ const addPageToBatch = (batch, page) => {
 };
 
 /** Keeps the territory lists on the phone. A list is read into memory on its first use. */
-export const openTerritoryLists = async ({ api, storage, onOutletsRemoved }) => {
+export const openTerritoryLists = async ({ api, storage }) => {
     const storedCursor = await storage.readValue(CURSOR_NAME).catch(() => null);
     const store = createStore(() => ({
         lists: {},
@@ -85,8 +85,6 @@ export const openTerritoryLists = async ({ api, storage, onOutletsRemoved }) => 
                 publishList(name, mergeChanges(list.items, changes));
             }
         }
-        const outletChanges = [...(changesByList.get("outlets") ?? [])];
-        await onOutletsRemoved(outletChanges.filter(([, item]) => !item).map(([id]) => id));
     };
 
     // The cursor is written last, so an interrupted commit is repeated.

@@ -125,15 +125,26 @@ test("a queued audit is the outlet's last visit", async t => {
     assert.equal(await readLastAuditId(phone, outlet), id);
 });
 
-test("a new phone has the rep's last visit until the outlet is unassigned", async t => {
+test("a new phone has the rep's last visit", async t => {
+    const { server, phone, rep, outlet } = await startWorkingPhone(t);
+    const { id } = await captureAudit(phone, outlet);
+    await phone.waitUntilIdle();
+
+    const newPhone = await launchHeadlessPhone(server, rep);
+
+    assert.equal(await readLastAuditId(newPhone, outlet), id);
+});
+
+test("an outlet that is unassigned and assigned again keeps its last visit", async t => {
     const { server, phone, rep, supervisor, outlet } = await startWorkingPhone(t);
     const { id } = await captureAudit(phone, outlet);
     await phone.waitUntilIdle();
     const newPhone = await launchHeadlessPhone(server, rep);
+
+    for (const userId of [null, rep.user.id]) {
+        await supervisor.post("/outlets/assign", { outletIds: [outlet.id], userId });
+        await newPhone.refreshAll();
+    }
+
     assert.equal(await readLastAuditId(newPhone, outlet), id);
-
-    await supervisor.post("/outlets/assign", { outletIds: [outlet.id], userId: null });
-    await newPhone.refreshAll();
-
-    assert.equal(await readLastAuditId(newPhone, outlet), undefined);
 });
