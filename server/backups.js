@@ -2,6 +2,7 @@
 import { constants, existsSync } from "node:fs";
 import fs from "node:fs/promises";
 import path from "node:path";
+import { parsePhotoKey } from "../rules/photos.js";
 import { openDatabase } from "./database/connection.js";
 import {
     createDataDirectory,
@@ -10,6 +11,8 @@ import {
     getMediaDirectory,
 } from "./dataDirectory.js";
 import { INCOMING_DIRECTORY_NAME } from "./media/diskMediaStore.js";
+import { getPhotoStoreName } from "./media/photoFiles.js";
+import { iterateAllPhotos } from "./queries/photoInventory.js";
 import { renewDatabaseEpoch } from "./queries/revisions.js";
 import { syncToDisk } from "./syncToDisk.js";
 
@@ -98,7 +101,21 @@ export const createBackup = async ({ dataDirectory, backupDirectory }) => {
     });
 };
 
-/** Refuses a `dataDirectory` that holds a database, and a damaged or newer backup. */
+const listMissingPhotoKeys = (database, mediaDirectory) => {
+    const missingKeys = [];
+    for (const { key, contentHash } of iterateAllPhotos(database)) {
+        const name = getPhotoStoreName({ orgId: parsePhotoKey(key).orgId, contentHash });
+        if (!existsSync(path.join(mediaDirectory, name))) {
+            missingKeys.push(key);
+        }
+    }
+    return missingKeys;
+};
+
+/**
+ * Refuses a `dataDirectory` that holds a database, and a damaged or newer backup. Resolves with
+ * `missingPhotoKeys`: the photos that the backup's database lists but its media directory lacks.
+ */
 export const restoreBackup = async ({ dataDirectory, backupDirectory }) => {
     const snapshotPath = getExistingDatabasePath(backupDirectory);
     const databasePath = getDatabasePath(dataDirectory);
@@ -112,10 +129,18 @@ export const restoreBackup = async ({ dataDirectory, backupDirectory }) => {
         await useDatabase(partialPath, { readonly: false }, database => {
             assertDatabaseIntact(database);
             renewDatabaseEpoch(database);
+        }).catch(error => {
+            throw new Error(`${snapshotPath} cannot be restored: ${error.message}`, {
+                cause: error,
+            });
         });
         await copyMediaDirectory(
             getMediaDirectory(backupDirectory),
             getMediaDirectory(dataDirectory),
         );
     });
+    const missingPhotoKeys = await useDatabase(databasePath, { readonly: false }, database =>
+        listMissingPhotoKeys(database, getMediaDirectory(dataDirectory)),
+    );
+    return { missingPhotoKeys };
 };

@@ -17,7 +17,11 @@ const getServerUrl = server => {
 export const startHttpServer = async (app, { host, port }) => {
     const options = { ...installMessageClasses(app), keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS };
     const server = createServer(options, app);
-    await once(server.listen(port, host), "listening");
+    await once(server.listen(port, host), "listening").catch(error => {
+        throw new Error(`HOST ${host} and PORT ${port} cannot be used: ${error.message}`, {
+            cause: error,
+        });
+    });
 
     const close = async ({ timeoutMs = SHUTDOWN_TIMEOUT_MS } = {}) => {
         // Without these two steps a keep-alive connection would stay open until the timeout.

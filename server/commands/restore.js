@@ -1,5 +1,6 @@
 import path from "node:path";
 import { parseArgs } from "node:util";
+import { describeCount } from "../../rules/numbers.js";
 import { restoreBackup } from "../backups.js";
 import { runCommand } from "../runCommand.js";
 import { readSettings } from "../settings.js";
@@ -12,6 +13,10 @@ await runCommand(async () => {
     const backupDirectory = path.resolve(positionals[0]);
     const { dataDirectory } = readSettings(process.env);
 
-    await restoreBackup({ dataDirectory, backupDirectory });
+    const { missingPhotoKeys } = await restoreBackup({ dataDirectory, backupDirectory });
     console.log(`Restored ${backupDirectory} to ${dataDirectory}`);
+    if (missingPhotoKeys.length > 0) {
+        const countText = describeCount(missingPhotoKeys.length, "photo file");
+        throw new Error(`The backup lacks ${countText}:\n${missingPhotoKeys.join("\n")}`);
+    }
 });

@@ -47,7 +47,7 @@ const createThumbnail = async bytes => {
         .catch(throwDamagedPhotoError);
 };
 
-const getFileName = ({ orgId, contentHash, isThumbnail }) => {
+export const getPhotoStoreName = ({ orgId, contentHash, isThumbnail }) => {
     const hex = contentHash.toString("hex");
     return `${orgId}/${hex.slice(0, 2)}/${hex}${isThumbnail ? ".thumb" : ""}.jpg`;
 };
@@ -60,10 +60,13 @@ export const writePhotoFiles = async (
     { orgId, bytes, contentHash = getContentHash(bytes) },
 ) => {
     const thumbnail = await createThumbnail(bytes);
-    await mediaStore.writeFile(getFileName({ orgId, contentHash }), bytes);
-    await mediaStore.writeFile(getFileName({ orgId, contentHash, isThumbnail: true }), thumbnail);
+    await mediaStore.writeFile(getPhotoStoreName({ orgId, contentHash }), bytes);
+    await mediaStore.writeFile(
+        getPhotoStoreName({ orgId, contentHash, isThumbnail: true }),
+        thumbnail,
+    );
     return contentHash;
 };
 
 /** `photo` is `{orgId, contentHash, isThumbnail}`. Resolves to null when the file is gone. */
-export const readPhotoFile = (mediaStore, photo) => mediaStore.readFile(getFileName(photo));
+export const readPhotoFile = (mediaStore, photo) => mediaStore.readFile(getPhotoStoreName(photo));

@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
-import { existsSync, readdirSync, truncateSync, writeFileSync } from "node:fs";
+import { existsSync, readdirSync, rmSync, truncateSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { describe, test } from "node:test";
 import { createBackup, restoreBackup } from "../../../server/backups.js";
 import { openDatabase } from "../../../server/database/connection.js";
 import { FORMAT_VERSION } from "../../../server/database/migrations.js";
-import { getDatabasePath } from "../../../server/dataDirectory.js";
+import { getDatabasePath, getMediaDirectory } from "../../../server/dataDirectory.js";
 import { readSettings } from "../../../server/settings.js";
 import { startServer } from "../../../server/startServer.js";
 import { createAccountClient } from "../../support/accounts.js";
@@ -64,6 +64,13 @@ describe("settings", () => {
         writeFileSync(filePath, "");
         const settings = readSettings({ DATA_DIR: filePath, PORT: "0" });
         await assert.rejects(startServer({ settings }), /DATA_DIR/);
+    });
+
+    test("an occupied PORT is named", async t => {
+        const { server } = await startTeamServer(t);
+        const { port } = new URL(server.url);
+        const settings = readSettings({ DATA_DIR: createUnusedPath(), PORT: port });
+        await assert.rejects(startServer({ settings }), new RegExp(`PORT ${port} cannot be used`));
     });
 
     test("the server exits with code 1 and one line that omits the invalid value", async () => {
@@ -153,6 +160,34 @@ describe("backup and restore", () => {
         }
     });
 
+    test("a restore lists the photos that the backup lacks", async t => {
+        const source = await startSourceServer(t);
+        const { backupDirectory, sample } = source;
+        await createBackup(source);
+        rmSync(path.join(getMediaDirectory(backupDirectory), sample.user.orgId), {
+            recursive: true,
+        });
+
+        const { exitCode, stderr } = await runServerScript("commands/restore.js", {
+            args: [backupDirectory],
+            environment: { DATA_DIR: createUnusedPath() },
+        });
+
+        assert.deepEqual(
+            [exitCode, stderr],
+            [1, `The backup lacks 1 photo file:\n${sample.photo.key}\n`],
+        );
+    });
+
+    test("a restore of a complete backup lists no missing photos", async t => {
+        const source = await startSourceServer(t);
+        await createBackup(source);
+
+        const result = await restoreBackup({ ...source, dataDirectory: createUnusedPath() });
+
+        assert.deepEqual(result.missingPhotoKeys, []);
+    });
+
     test("a restore makes phones reload their lists", async t => {
         const source = await startSourceServer(t);
         const { cursor } = getSuccessBody(await source.supervisor.get("/changes"));
@@ -193,7 +228,10 @@ describe("backup and restore", () => {
         const dataDirectory = createTemporaryDirectory();
         truncateSync(getDatabasePath(backupDirectory), 16_384);
 
-        await assert.rejects(restoreBackup({ backupDirectory, dataDirectory }), /malformed/);
+        await assert.rejects(
+            restoreBackup({ backupDirectory, dataDirectory }),
+            /shelftrail\.db cannot be restored: .*malformed/,
+        );
         assert.deepEqual(readdirSync(dataDirectory), []);
     });
 
