@@ -135,13 +135,13 @@ const checkCorrection = (correction, context) => {
     }
 };
 
-export const attendanceCorrectionSchema = z
-    .object({
-        id: idField,
-        userId: idField,
-        date: dateField,
-        checkInAt: defaultToNull(timestampField),
-        checkOutAt: defaultToNull(timestampField),
-        reason: createRequiredText("Say why the day is being corrected.", MAX_TEXT_LENGTH),
-    })
-    .superRefine(checkCorrection);
+export const correctionFieldsSchema = z.object({
+    id: idField,
+    userId: idField,
+    date: dateField,
+    checkInAt: defaultToNull(timestampField),
+    checkOutAt: defaultToNull(timestampField),
+    reason: createRequiredText("Say why the day is being corrected.", MAX_TEXT_LENGTH),
+});
+
+export const attendanceCorrectionSchema = correctionFieldsSchema.superRefine(checkCorrection);

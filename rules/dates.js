@@ -24,6 +24,12 @@ export const getCaptureOffset = timestamp =>
 
 export const buildTimestamp = (date, time, offset) => `${date}T${time}:00.000${offset}`;
 
+/** Returns the timestamp of the Date `instant` at `offset`, such as "+06:00". */
+export const toTimestampAtOffset = (instant, offset) => {
+    const offsetMs = -Date.parse(buildTimestamp("1970-01-01", "00:00", offset));
+    return new Date(instant.getTime() + offsetMs).toISOString().replace("Z", offset);
+};
+
 export const addDaysToDate = (date, dayCount) =>
     toLocalDate(addDays(parseLocalDate(date), dayCount));
 

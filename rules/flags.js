@@ -24,6 +24,10 @@ export const FLAGS = {
         label: "Other day",
         explanation: "The visit's date is not the date of its attendance day.",
     },
+    visitAfterCheckOut: {
+        label: "Visit after the end",
+        explanation: "A visit began after this day had ended, so its time is not in the hours.",
+    },
     captureAfterCorrection: {
         label: "Arrived after correction",
         explanation:

@@ -35,6 +35,10 @@ const outletIdsField = createBoundedArray(
     `Choose at most ${describeInteger(MAX_BULK_OUTLET_COUNT)} outlets at a time.`,
 );
 
+// Other systems write 0,0 for an unknown position.
+const clearZeroPosition = outlet =>
+    outlet.lat === 0 && outlet.lng === 0 ? { ...outlet, lat: null, lng: null } : outlet;
+
 /** Whole-record schemas by resource name. An update is validated after merging it into the record. */
 export const territorySchemas = {
     distributors: z.object({
@@ -62,7 +66,8 @@ export const territorySchemas = {
             assignedUserId: defaultToNull(idField),
             visitWeekdays: visitWeekdaysField.default([]),
         })
-        .superRefine(checkPositionPair),
+        .superRefine(checkPositionPair)
+        .overwrite(clearZeroPosition),
     products: z.object({
         sku: createRequiredText("Enter an SKU."),
         name: nameField,

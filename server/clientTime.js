@@ -1,4 +1,4 @@
-import { getCaptureDate, getCaptureOffset } from "../rules/dates.js";
+import { getCaptureDate, getCaptureOffset, toTimestampAtOffset } from "../rules/dates.js";
 import { timestampField } from "../rules/fields.js";
 import { CLIENT_TIME_HEADER } from "../rules/protocol.js";
 
@@ -15,6 +15,5 @@ export const getClientTime = request => {
 export const getCallerDate = (request, clock) => {
     const clientTime = getClientTime(request);
     const offset = clientTime ? getCaptureOffset(clientTime) : "Z";
-    const offsetMs = -Date.parse(`1970-01-01T00:00:00${offset}`);
-    return getCaptureDate(new Date(clock.getNow().getTime() + offsetMs).toISOString());
+    return getCaptureDate(toTimestampAtOffset(clock.getNow(), offset));
 };

@@ -24,7 +24,8 @@ const isReceivedAfterCorrection = (capture, corrections) => {
     return correction !== undefined && capture.receivedAt > correction.correctedAt;
 };
 
-const listDayFlags = ({ captures, corrections, pendingPhotoKeys }, effectiveTimes) => {
+const listDayFlags = ({ captures, corrections, pendingPhotoKeys, lastVisitMs }, effectiveTimes) => {
+    const { checkOutAt } = effectiveTimes;
     const countedCaptures = Object.values(selectCountedCaptures(captures)).filter(Boolean);
     const conflictTypes = selectConflicts(dropSupersededCaptures(captures)).map(
         capture => capture.type,
@@ -38,6 +39,7 @@ const listDayFlags = ({ captures, corrections, pendingPhotoKeys }, effectiveTime
         conflictTypes.includes("checkOut") && "conflictingCheckOut",
         countedCaptures.some(capture => isReceivedAfterCorrection(capture, corrections)) &&
             "captureAfterCorrection",
+        checkOutAt !== null && lastVisitMs > Date.parse(checkOutAt) && "visitAfterCheckOut",
         ...getDayTimeFlags(effectiveTimes),
     ].filter(Boolean);
 };

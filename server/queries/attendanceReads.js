@@ -18,6 +18,9 @@ const DAY_COLUMNS = `
     users.id AS userId, users.name AS userName, users.email AS userEmail,
     (SELECT count(*) FROM audits WHERE day_pk = day.pk) AS auditCount,
     (SELECT count(*) FROM missed_visits WHERE day_pk = day.pk) AS missedVisitCount,
+    max((SELECT coalesce(max(visited_ms), 0) FROM audits WHERE day_pk = day.pk),
+        (SELECT coalesce(max(visited_ms), 0) FROM missed_visits WHERE day_pk = day.pk)
+    ) AS lastVisitMs,
     ${selectPendingPhotoKeys("day")} AS pendingPhotoKeys`;
 
 export const listCaptures = (database, dayPk) =>

@@ -1,6 +1,13 @@
-import { getAttendanceDayId, getDayTimeFlags } from "../../rules/attendance.js";
+import {
+    applyCorrections,
+    attendanceCorrectionSchema,
+    getAttendanceDayId,
+    getDayTimeFlags,
+} from "../../rules/attendance.js";
+import { getCaptureOffset, toTimestampAtOffset } from "../../rules/dates.js";
 import { getStatement } from "../database/connection.js";
 import { ApiError, createFieldError } from "../errors.js";
+import { parseInput } from "../validation.js";
 import { getEffectiveTimes } from "./attendanceDayItems.js";
 import { listCaptures, listCorrections } from "./attendanceReads.js";
 import { detectClockSkew } from "./clockSkew.js";
@@ -84,11 +91,26 @@ export const storeAttendanceDay = (database, day, upload) => {
     return { created: storedDay.created };
 };
 
-const checkCorrectedTimes = (database, dayPk, correction) => {
-    const times = getEffectiveTimes({
-        captures: listCaptures(database, dayPk),
-        corrections: [...listCorrections(database, dayPk), correction],
-    });
+/** Returns `correction` at the offset of the day's start, which sets its date and its 23:59. */
+const convertToDayOffset = (correction, dayTimes) => {
+    const startAt = dayTimes.checkInAt ?? correction.checkInAt;
+    if (!startAt) {
+        return correction;
+    }
+    const offset = getCaptureOffset(startAt);
+    const convertTime = timestamp =>
+        timestamp && getCaptureOffset(timestamp) !== offset
+            ? toTimestampAtOffset(new Date(timestamp), offset)
+            : timestamp;
+    return {
+        ...correction,
+        checkInAt: convertTime(correction.checkInAt),
+        checkOutAt: convertTime(correction.checkOutAt),
+    };
+};
+
+const checkCorrectedTimes = (correction, dayTimes) => {
+    const times = applyCorrections(dayTimes, [correction]);
     if (!times.checkInAt) {
         throw createFieldError("checkInAt", "This day has no start yet. Enter a start time.");
     }
@@ -102,18 +124,23 @@ const checkCorrectedTimes = (database, dayPk, correction) => {
     }
 };
 
-export const storeAttendanceCorrection = (database, correction, { user, receivedAt }) => {
-    const member = findUser(database, user.orgPk, correction.userId);
+export const storeAttendanceCorrection = (database, input, { user, receivedAt }) => {
+    const member = findUser(database, user.orgPk, input.userId);
     if (!member) {
         throw createFieldError("userId", "Choose a member of your organisation.");
     }
     const day = findOrInsertDay(database, {
-        id: getAttendanceDayId(correction.userId, correction.date),
+        id: getAttendanceDayId(input.userId, input.date),
         orgPk: user.orgPk,
         userPk: member.pk,
-        date: correction.date,
+        date: input.date,
         receivedAt,
     });
+    const dayTimes = getEffectiveTimes({
+        captures: listCaptures(database, day.pk),
+        corrections: listCorrections(database, day.pk),
+    });
+    const correction = parseInput(attendanceCorrectionSchema, convertToDayOffset(input, dayTimes));
     const values = { ...correction, dayPk: day.pk };
     const stored = getStatement(
         database,
@@ -127,7 +154,7 @@ export const storeAttendanceCorrection = (database, correction, { user, received
     if (stored) {
         throw new ApiError("conflict", "This correction is already saved. Add another one.");
     }
-    checkCorrectedTimes(database, day.pk, correction);
+    checkCorrectedTimes(correction, dayTimes);
     getStatement(
         database,
         `INSERT INTO attendance_corrections (id, day_pk, check_in_at, check_out_at, reason,

@@ -1,5 +1,5 @@
 import { Router } from "express";
-import { attendanceCorrectionSchema, attendanceDaySchema } from "../../rules/attendance.js";
+import { attendanceDaySchema, correctionFieldsSchema } from "../../rules/attendance.js";
 import { addDaysToDate } from "../../rules/dates.js";
 import { getCallerDate } from "../clientTime.js";
 import { createFieldError, createMissingError } from "../errors.js";
@@ -42,7 +42,7 @@ export const createAttendanceRouter = ({ database, writer, clock, maps, logger }
 
     router.post("/attendance/corrections", requireSupervisor, async (request, response) => {
         const upload = describeUpload(request, clock);
-        const correction = parseInput(attendanceCorrectionSchema, request.body);
+        const correction = parseInput(correctionFieldsSchema, request.body);
         // The member's time zone can be one date ahead of the caller's.
         if (correction.date > addDaysToDate(getCallerDate(request, clock), 1)) {
             throw createFieldError("date", "A day in the future cannot be added or corrected.");

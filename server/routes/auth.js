@@ -1,4 +1,5 @@
 import { Router } from "express";
+import { z } from "zod";
 import {
     acceptCodeSchema,
     forgotPasswordSchema,
@@ -25,6 +26,8 @@ import { parseInput } from "../validation.js";
 export const MAX_SIGN_UPS_PER_IP = 60;
 export const MAX_RESETS_PER_EMAIL = 5;
 export const MAX_RESETS_PER_IP = 300;
+
+const anyAddressSchema = z.object({ email: z.string("Enter an e-mail address.") });
 
 const createCredentialsError = () =>
     new ApiError("credentials", "The e-mail address or password is wrong.");
@@ -120,7 +123,12 @@ export const createAuthRouter = ({ database, writer, clock, mailer, passwordHash
     });
 
     router.post("/auth/forgot", async (request, response) => {
-        const { email } = parseInput(forgotPasswordSchema, request.body);
+        const input = parseInput(anyAddressSchema, request.body);
+        const email = forgotPasswordSchema.safeParse(input).data?.email;
+        if (!email) {
+            response.status(204).end();
+            return;
+        }
         await countResetByIp(request.ip);
         await countResetByEmail(email);
         const account = findAccountByEmail(database, email);

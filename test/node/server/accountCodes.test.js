@@ -237,3 +237,9 @@ describe("mail delivery", () => {
         await assertInvitationSurvives(await startWithMailer(t, { smtpUrl, resultTimeoutMs: 20 }));
     });
 });
+
+test("a reset request for a malformed address returns 204", async t => {
+    const { server } = await startTeamServer(t);
+
+    assert.equal((await postForgot(server, "not an address")).status, 204);
+});

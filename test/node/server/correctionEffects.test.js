@@ -89,3 +89,30 @@ test("an added day that is corrected to 0 minutes is not counted in the totals",
     const { dayCount, closedDayCount } = summarizeDays([body]);
     assert.deepEqual({ dayCount, closedDayCount }, { dayCount: 0, closedDayCount: 0 });
 });
+
+test("a correction is stored at the offset of its day", async t => {
+    const fixture = await startTerritoryFixture(t);
+    await postDay(fixture.rep, {
+        checkInAt: `${DATE}T09:00:00.000-08:00`,
+        checkOutAt: `${DATE}T18:00:00.000-08:00`,
+    });
+
+    const { body } = await postCorrection(fixture, {
+        checkInAt: "2027-03-20T16:00:00Z",
+        checkOutAt: "2027-03-21T01:00:00Z",
+    });
+
+    assert.deepEqual(
+        [body.effectiveCheckInAt, body.effectiveCheckOutAt, body.minutesWorked],
+        [`${DATE}T08:00:00.000-08:00`, `${DATE}T17:00:00.000-08:00`, 540],
+    );
+});
+
+test("a correction that falls on another date at its day's offset is rejected", async t => {
+    const fixture = await startTerritoryFixture(t);
+    await postDay(fixture.rep, { date: DATE });
+
+    const { status, body } = await postCorrection(fixture, { checkInAt: `${DATE}T20:00:00Z` });
+
+    assert.deepEqual([status, Object.keys(body.fields)], [422, ["checkInAt"]]);
+});

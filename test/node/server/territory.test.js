@@ -243,3 +243,11 @@ test("posting another organisation's id is refused and changes nothing", async t
     );
     assert.deepEqual(await listNames(supervisor, "/competitors"), [name]);
 });
+
+test("an outlet at 0,0 is stored without a position", async t => {
+    const { supervisor } = await startTeamServer(t);
+
+    const { lat, lng } = await createItem(supervisor, "outlets", { lat: 0, lng: 0 });
+
+    assert.deepEqual({ lat, lng }, { lat: null, lng: null });
+});

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import {
+    getJson,
     postAudit,
     postDay,
     startTerritoryFixture,
@@ -35,4 +36,23 @@ test("an audit dated differently from its attendance day is flagged", async t =>
     const audit = await postAudit(rep, day, outlet, { startedAt: "2027-03-10T10:00:00.000+06:00" });
 
     assert.deepEqual(audit.flags, ["dayMismatch"]);
+});
+
+test("an audit submitted before it started is flagged", async t => {
+    const { rep, day, outlet } = await startWorkingDayFixture(t);
+
+    const audit = await postAudit(rep, day, outlet, {
+        submittedAt: "2027-03-31T09:30:00.000+06:00",
+    });
+
+    assert.deepEqual(audit.flags, ["clockSkew"]);
+});
+
+test("an audit started after the check-out flags its day", async t => {
+    const { rep, outlet } = await startTerritoryFixture(t);
+    const day = await postDay(rep, { checkOutAt: "2027-03-31T09:30:00.000+06:00" });
+
+    await postAudit(rep, day, outlet, { startedAt: "2027-03-31T10:00:00.000+06:00" });
+
+    assert.ok((await getJson(rep, `/attendance/${day.id}`)).flags.includes("visitAfterCheckOut"));
 });
