@@ -92,7 +92,7 @@ test("a supervisor in another time zone ends an auto-closed day on the rep's clo
     await phone.waitForText("End set to 17:30 (none from the phone)");
     await phone.saveScreenshot("attendance-day-corrected");
     await phone.tap("Back");
-    await phone.waitForText("Corrected by Grace Wanjiru: Battery died");
+    await phone.waitForText("Corrected by Sara Supervisor: Battery died");
     await phone.waitForText("8 h 30 min");
     await phone.saveScreenshot("attendance-history-team");
     const { body } = await rep.get(`/attendance/${day.id}`);
@@ -103,7 +103,7 @@ test("a missing day is added once, although the first reply is lost", async t =>
     const { server, supervisor, rep } = await startEstablishedTeam(t);
     const phone = await openHistory(t, { server, account: supervisor, width: 320 });
     await phone.tap("Add a missing day");
-    await chooseOption(phone, "Person", /^Rahim Uddin/);
+    await chooseOption(phone, "Person", /^Rafi Rep/);
     await phone.tap(/^Date: /);
     await phone.pickDate("2027-04-06");
     await phone.fillField("Start time", "8");

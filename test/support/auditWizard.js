@@ -4,7 +4,7 @@ import { openOutlet, takePhoto } from "./workingDay.js";
 
 const getProgressBar = phone => phone.getByRole("progressbar", "Audit progress");
 
-export const chooseAnswer = (phone, question, answer) =>
+const chooseAnswer = (phone, question, answer) =>
     phone
         .getByRole("radiogroup", question)
         .getByRole("radio", { name: answer, exact: true })
@@ -106,7 +106,7 @@ export const fillAudit = async (phone, answers = {}) => {
     }
 };
 
-export const waitForWizardToClose = phone => getProgressBar(phone).waitFor({ state: "detached" });
+const waitForWizardToClose = phone => getProgressBar(phone).waitFor({ state: "detached" });
 
 /** Starts on the review and ends on the screen that offers the next stop. */
 export const submitAudit = async phone => {

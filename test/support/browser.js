@@ -3,7 +3,8 @@ import { createPhone, loadApp, TEST_NOW } from "./browserLaunch.js";
 import { startRuntime } from "./browserRuntime.js";
 import { startTestServer } from "./testServer.js";
 
-export { TEST_DATE, TEST_NOW, TEST_POSITION } from "./browserLaunch.js";
+export { TEST_DATE, TEST_NOW } from "./browserLaunch.js";
+export { TEST_POSITION } from "./records.js";
 
 // The tests of one file share a browser.
 let runtimePromise;

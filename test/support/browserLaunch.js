@@ -2,10 +2,10 @@ import { randomUUID } from "node:crypto";
 import { createSession } from "../../dev/app/createSession.js";
 import { Phone } from "./browserPhone.js";
 import { startRuntime } from "./browserRuntime.js";
+import { TEST_POSITION } from "./records.js";
 
 export const TEST_DATE = "2027-04-14";
 export const TEST_NOW = new Date(`${TEST_DATE}T10:00:00+06:00`);
-export const TEST_POSITION = { lat: 23.78, lng: 90.41 };
 
 const TEST_TIME_ZONE = "Asia/Dhaka";
 const SAFE_AREA_INSETS = { top: 24, bottom: 16 };

@@ -4,8 +4,8 @@ import { startScreenServer, TEST_NOW } from "./browser.js";
 export const startEstablishedTeam = async (t, serverOptions) => {
     const server = await startScreenServer(t, serverOptions);
     server.clock.setNow("2027-02-01T00:00:00Z");
-    const supervisor = await server.createOrganisation({ name: "Grace Wanjiru" });
-    const rep = await server.createMember(supervisor, { name: "Rahim Uddin" });
+    const supervisor = await server.createOrganisation();
+    const rep = await server.createMember(supervisor);
     server.clock.setNow(TEST_NOW);
     return { server, supervisor, rep };
 };

@@ -1,6 +1,6 @@
 import { captureCheckIn } from "./headlessCaptures.js";
 import { createHeadlessPhone } from "./headlessPhone.js";
-import { getSuccessBody } from "./httpClient.js";
+import { getJson } from "./recordFixture.js";
 import { createItem } from "./territory.js";
 import { startTeamServer } from "./testServer.js";
 
@@ -26,7 +26,7 @@ export const startSignedInPhone = async (t, { now = START_TIME } = {}) => {
         rep,
         outlet,
         phone,
-        readServer: async path => getSuccessBody(await supervisor.get(path)),
+        readServer: path => getJson(supervisor, path),
         setClocks: instant => {
             server.clock.setNow(instant);
             phone.hardware.nowMs = instant.getTime();

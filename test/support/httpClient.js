@@ -38,3 +38,9 @@ export const getSuccessBody = ({ status, body }) => {
 
 export const assertApiError = (response, status, code) =>
     assert.deepEqual({ status: response.status, code: response.body?.code }, { status, code });
+
+export const assertInvalidField = (response, fieldPath) =>
+    assert.deepEqual(
+        [response.status, Object.keys(response.body.fields ?? {})],
+        [422, [fieldPath]],
+    );

@@ -1,7 +1,7 @@
 import { EARTH_RADIUS_METERS, toRadians } from "../../rules/geo.js";
-import { openPhone, startScreenServer, TEST_DATE, TEST_POSITION } from "./browser.js";
-import { getSuccessBody } from "./httpClient.js";
-import { buildAttendanceDay, buildAudit } from "./records.js";
+import { openPhone, TEST_DATE, TEST_POSITION } from "./browser.js";
+import { startEstablishedTeam } from "./establishedTeam.js";
+import { getJson, postAudit, postDay } from "./recordFixture.js";
 import { createItem } from "./territory.js";
 import { waitUntil } from "./waitUntil.js";
 
@@ -21,32 +21,25 @@ export const createRepScenario = async (
     t,
     { outlets: outletOverrides = [{}], hasOpenDay } = {},
 ) => {
-    const server = await startScreenServer(t);
-    const supervisor = await server.createOrganisation();
-    const rep = await server.createMember(supervisor);
+    const { server, supervisor, rep } = await startEstablishedTeam(t);
     const outlets = await Promise.all(
         outletOverrides.map(overrides =>
             createItem(supervisor, "outlets", { assignedUserId: rep.user.id, ...overrides }),
         ),
     );
 
-    const storeDay = async date =>
-        getSuccessBody(await rep.post("/attendance", buildAttendanceDay(rep.user, { date })));
-    const day = hasOpenDay ? await storeDay(TEST_DATE) : null;
+    const day = hasOpenDay ? await postDay(rep, { date: TEST_DATE }) : null;
 
-    const storeAudit = async (outlet, overrides, auditDay = day) =>
-        getSuccessBody(await rep.post("/audits", buildAudit(auditDay, outlet, overrides)));
-
-    const listItems = async path => getSuccessBody(await supervisor.get(path)).items;
+    const listItems = async path => (await getJson(supervisor, path)).items;
 
     return {
         server,
         supervisor,
         rep,
         outlets,
-        storeAudit,
+        storeAudit: (outlet, overrides) => postAudit(rep, day, outlet, overrides),
         storeFollowUp: async (outlet, followUp) =>
-            storeAudit(outlet, { followUp }, await storeDay(EARLIER_DATE)),
+            postAudit(rep, await postDay(rep, { date: EARLIER_DATE }), outlet, { followUp }),
         listItems,
         waitForItem: (path, predicate = Boolean) =>
             waitUntil(async () => (await listItems(path)).find(predicate)),

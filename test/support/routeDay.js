@@ -1,5 +1,6 @@
 import { listStreetAddresses } from "../../dev/maps/streetAddresses.js";
 import { orderStops } from "../../rules/routeOrder.js";
+import { postJson } from "./recordFixture.js";
 import {
     buildAttendanceDay,
     buildAudit,
@@ -16,9 +17,9 @@ export const OFF_SITE_STOP_NUMBER = 9;
 /** Stores a day with its photos. `fields` are those of `buildAttendanceDay`. */
 export const uploadDay = async (account, fields) => {
     const day = buildAttendanceDay(account.user, fields);
-    await account.post("/attendance", day);
+    await postJson(account, "/attendance", day);
     for (const key of [day.checkInPhotoKey, day.checkOutPhotoKey].filter(Boolean)) {
-        await account.post("/media", buildPhotoForm(key, await createJpeg()));
+        await postJson(account, "/media", buildPhotoForm(key, await createJpeg()));
     }
     return day;
 };
@@ -46,10 +47,10 @@ const uploadVisit = async ({ supervisor, rep, day }, { lat, lng }, stopNumber) =
     if (stopNumber === MISSED_STOP_NUMBER) {
         const fields = { visitedAt: timestamp, note: "Shutters down" };
         const visit = buildMissedVisit(rep.user, day, outlet, fields);
-        await rep.post("/missed-visits", visit);
-        await rep.post("/media", buildPhotoForm(visit.photoKey, await createJpeg()));
+        await postJson(rep, "/missed-visits", visit);
+        await postJson(rep, "/media", buildPhotoForm(visit.photoKey, await createJpeg()));
     } else {
-        await rep.post("/audits", buildAudit(day, outlet, { startedAt: timestamp, lat, lng }));
+        await postJson(rep, "/audits", buildAudit(day, outlet, { startedAt: timestamp, lat, lng }));
     }
 };
 

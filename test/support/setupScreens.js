@@ -1,5 +1,6 @@
 import { openPhone, startScreenServer } from "./browser.js";
 import { openMenuItem } from "./navigation.js";
+import { getJson } from "./recordFixture.js";
 
 /** Starts a server with one organisation. `openSetup(title)` opens that Setup list on a new phone. */
 export const startSetupTest = async (t, serverOptions) => {
@@ -14,7 +15,7 @@ export const startSetupTest = async (t, serverOptions) => {
         }
         return phone;
     };
-    const listStoredItems = async resource => (await supervisor.get(`/${resource}`)).body.items;
+    const listStoredItems = async resource => (await getJson(supervisor, `/${resource}`)).items;
 
     return { server, supervisor, openSetup, listStoredItems };
 };

@@ -15,14 +15,6 @@ export const startDay = async phone => {
     await phone.getByRole("button", "End Day").waitFor();
 };
 
-/** Starts and ends on the Dashboard. */
-export const endDay = async phone => {
-    await phone.tap("End Day");
-    await takePhoto(phone, "Add check-out photo");
-    await phone.tap("Submit check-out");
-    await phone.tap("Back to Dashboard");
-};
-
 /** Starts on the Dashboard and ends on the outlet's detail screen. */
 export const openOutlet = async (phone, outletName) => {
     await phone.tap("Outlets");

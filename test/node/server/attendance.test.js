@@ -2,8 +2,8 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { CLIENT_TIME_HEADER } from "../../../rules/protocol.js";
-import { assertFields, assertInvalidField } from "../../support/assertFields.js";
-import { assertApiError } from "../../support/httpClient.js";
+import { assertContains } from "../../support/assertContains.js";
+import { assertApiError, assertInvalidField } from "../../support/httpClient.js";
 import {
     getJson,
     listAllPages,
@@ -37,13 +37,13 @@ describe("POST /attendance", () => {
         const day = buildAttendanceDay(rep.user);
         const { status, body } = await rep.post("/attendance", day);
         assert.equal(status, 201);
-        assertFields(body, { ...day, status: "open", checkInAddress: "Near 23.78, 90.41" });
+        assertContains(body, { ...day, status: "open", checkInAddress: "Near 23.78, 90.41" });
     });
 
     test("stores a check-in when the address look-up fails", async context => {
         const maps = { findAddress: () => Promise.reject(new Error("Map file is unreadable")) };
         const { day } = await startWorkingDayFixture(context, { maps });
-        assertFields(day, { status: "open", checkInAddress: null });
+        assertContains(day, { status: "open", checkInAddress: null });
     });
 
     test("stores one day for a double tap", async context => {
@@ -57,7 +57,7 @@ describe("POST /attendance", () => {
     test("closes the day at the captured time when the check-out arrives late", async context => {
         const { server, rep, day } = await startWorkingDayFixture(context);
         server.clock.setNow(TWO_DAYS_LATER);
-        assertFields(await postCheckOut(rep, day, "18:00"), {
+        assertContains(await postCheckOut(rep, day, "18:00"), {
             status: "closed",
             minutesWorked: 540,
             flags: ["photosPending"],
@@ -76,14 +76,14 @@ describe("POST /attendance", () => {
         await postDay(rep, { checkInAt: secondCheckInAt });
         const stored = await getJson(rep, `/attendance/${day.id}`);
         assert.equal(stored.checkInAt, day.checkInAt);
-        assertFields(stored.conflicts[0], { type: "checkIn", at: secondCheckInAt });
+        assertContains(stored.conflicts[0], { type: "checkIn", at: secondCheckInAt });
         assert.ok(stored.flags.includes("conflictingCheckIn"));
     });
 
     test("keeps the first check-out and flags a second one", async context => {
         const { rep, day } = await startWorkingDayFixture(context);
         await postCheckOut(rep, day, "17:00");
-        assertFields(await postCheckOut(rep, day, "19:00"), {
+        assertContains(await postCheckOut(rep, day, "19:00"), {
             minutesWorked: 480,
             flags: ["photosPending", "conflictingCheckOut"],
         });
@@ -134,7 +134,7 @@ describe("GET /attendance", () => {
         const { server, rep, day } = await startWorkingDayFixture(context);
         server.clock.setNow(buildDayTimestamp(day, "23:59"));
         const stored = await getJson(rep, `/attendance/${day.id}`);
-        assertFields(stored, { status: "autoClosed", minutesWorked: null, checkOutAt: null });
+        assertContains(stored, { status: "autoClosed", minutesWorked: null, checkOutAt: null });
     });
 
     test("filters by the date on the phone, not in UTC", async context => {
@@ -198,9 +198,9 @@ describe("POST /attendance/corrections", () => {
         server.clock.setNow(TWO_DAYS_LATER);
         const correction = buildCorrection(day, { startTime: "08:00", endTime: "17:00" });
         const stored = await postJson(supervisor, PATH, correction);
-        assertFields(stored, { status: "closed", minutesWorked: 540 });
-        assertFields(stored, { checkInAt: day.checkInAt, checkOutAt: null });
-        assertFields(stored.corrections[0], {
+        assertContains(stored, { status: "closed", minutesWorked: 540 });
+        assertContains(stored, { checkInAt: day.checkInAt, checkOutAt: null });
+        assertContains(stored.corrections[0], {
             reason: correction.reason,
             correctedByName: supervisor.user.name,
         });
@@ -224,8 +224,8 @@ describe("POST /attendance/corrections", () => {
             { ...day, date },
             { startTime: "08:00", endTime: "16:00" },
         );
-        assertFields(await postJson(supervisor, PATH, correction), { date, checkInAt: null });
-        assertFields(await postDay(rep, { date }), {
+        assertContains(await postJson(supervisor, PATH, correction), { date, checkInAt: null });
+        assertContains(await postDay(rep, { date }), {
             checkInAt: "2027-03-30T09:00:00.000+06:00",
             minutesWorked: 480,
         });

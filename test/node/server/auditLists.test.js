@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { describe, test } from "node:test";
 import { encodeCursor } from "../../../server/paging.js";
-import { assertFields } from "../../support/assertFields.js";
+import { assertContains } from "../../support/assertContains.js";
 import { assertApiError } from "../../support/httpClient.js";
 import {
     assignOutlet,
@@ -164,7 +164,7 @@ describe("/followups", () => {
         const id = await postFollowUp(fixture);
         const nextRep = await server.createMember(supervisor);
         await assignOutlet(supervisor, outlet, nextRep);
-        assertFields((await nextRep.patch(`/followups/${id}`, { done: true })).body, {
+        assertContains((await nextRep.patch(`/followups/${id}`, { done: true })).body, {
             id,
             done: true,
         });

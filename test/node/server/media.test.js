@@ -5,8 +5,8 @@ import { describe, test } from "node:test";
 import sharp from "sharp";
 import { MAX_PHOTO_BYTES } from "../../../rules/limits.js";
 import { getMediaDirectory } from "../../../server/dataDirectory.js";
-import { assertFields, assertInvalidField } from "../../support/assertFields.js";
-import { assertApiError } from "../../support/httpClient.js";
+import { assertContains } from "../../support/assertContains.js";
+import { assertApiError, assertInvalidField } from "../../support/httpClient.js";
 import {
     getJson,
     postAudit,
@@ -147,7 +147,7 @@ describe("photos of a record", () => {
     test("clears photosPending when the last photo arrives", async context => {
         const { rep, day } = await startWorkingDayFixture(context);
         await postPhoto(rep, day.checkInPhotoKey);
-        assertFields(await getJson(rep, `/attendance/${day.id}`), {
+        assertContains(await getJson(rep, `/attendance/${day.id}`), {
             checkInPhotoUploaded: true,
             flags: [],
         });
@@ -171,7 +171,7 @@ describe("GET /media", () => {
         const portrait = await sharp(jpeg).withMetadata({ orientation: 6 }).toBuffer();
         await postPhoto(rep, day.checkInPhotoKey, portrait);
         const { body } = await rep.get(`/media/${day.checkInPhotoKey}?size=thumb`);
-        assertFields(await sharp(body).metadata(), { format: "jpeg", width: 240, height: 320 });
+        assertContains(await sharp(body).metadata(), { format: "jpeg", width: 240, height: 320 });
     });
 
     test("hides a photo from other reps and organisations", async context => {

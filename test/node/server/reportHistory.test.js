@@ -4,7 +4,7 @@ import { auditSchema } from "../../../rules/audit.js";
 import { storeAudit } from "../../../server/queries/auditWrites.js";
 import { countPendingRollupBatches, ROLLUP_BATCH_SIZE } from "../../../server/queries/rollups.js";
 import { findAccountByEmail, getUserByPk } from "../../../server/queries/users.js";
-import { assertInvalidField } from "../../support/assertFields.js";
+import { assertInvalidField } from "../../support/httpClient.js";
 import {
     assignOutlet,
     getJson,

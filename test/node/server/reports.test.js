@@ -1,7 +1,7 @@
 // Expected figures are computed here from the uploaded bodies, with none of the server's rules.
 import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
-import { assertFields } from "../../support/assertFields.js";
+import { assertContains } from "../../support/assertContains.js";
 import { getJson, listAllPages } from "../../support/recordFixture.js";
 import { startReportFixture } from "../../support/reportFixture.js";
 
@@ -56,7 +56,7 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
 
     describe(`reports on ${scopeName}`, () => {
         test("counts audits, flagged audits and missed visits", async () => {
-            assertFields(await getOverview(), {
+            assertContains(await getOverview(), {
                 auditCount: audits.length,
                 flaggedAuditCount: countBy(audits, audit => audit.mocked),
                 missedVisitCount: visits.length - audits.length,
@@ -74,7 +74,7 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
         });
 
         test("weights shelf share by facings, in this period and the one before", async () => {
-            assertFields((await getOverview()).shelfShare, {
+            assertContains((await getOverview()).shelfShare, {
                 percent: computeShare(audits),
                 previousPercent: computeShare(selectRecords(fixture.audits, PREVIOUS_RANGE)),
             });
@@ -138,9 +138,9 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
             const lines = listLines("stock").filter(isCounted).filter(isOurs);
             const { outOfStock } = await getOverview();
             const count = listDistinct(lines.filter(isSoldOut), line => line.productId).length;
-            assertFields(outOfStock, { ...computeFigure(lines), count });
+            assertContains(outOfStock, { ...computeFigure(lines), count });
             for (const item of outOfStock.items) {
-                assertFields(
+                assertContains(
                     item,
                     computeFigure(lines.filter(line => line.productId === item.productId)),
                 );
@@ -156,10 +156,10 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
             });
             const lines = listLines("damages");
             const { damages } = await getOverview();
-            assertFields(damages, computeFigure(lines));
+            assertContains(damages, computeFigure(lines));
             assert.equal(damages.items.length, listDistinct(lines, line => line.productId).length);
             for (const item of damages.items) {
-                assertFields(
+                assertContains(
                     item,
                     computeFigure(lines.filter(line => line.productId === item.productId)),
                 );
@@ -175,7 +175,7 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
                 const prices = lines
                     .filter(line => getName(line) === getName(item))
                     .map(line => line.price);
-                assertFields(item, {
+                assertContains(item, {
                     priceCount: prices.length,
                     minPrice: Math.min(...prices),
                     maxPrice: Math.max(...prices),
@@ -230,7 +230,7 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
                 longestUnvisited: await listReport("/reports/outlets"),
             };
             for (const [figure, items] of Object.entries(listsByFigure)) {
-                assertFields(overview[figure], { count: items.length, items: items.slice(0, 5) });
+                assertContains(overview[figure], { count: items.length, items: items.slice(0, 5) });
             }
         });
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { describe, test } from "node:test";
 import { CLIENT_TIME_HEADER } from "../../../rules/protocol.js";
-import { assertFields } from "../../support/assertFields.js";
+import { assertContains } from "../../support/assertContains.js";
 import {
     FIXTURE_NOW,
     getJson,
@@ -24,7 +24,7 @@ describe("GET /team", () => {
     test("shows the last contact of a rep who has not started", async context => {
         const { supervisor, rep } = await startTerritoryFixture(context);
         await rep.get("/me");
-        assertFields(await getFirstMember(supervisor), {
+        assertContains(await getFirstMember(supervisor), {
             status: "notStarted",
             lastContactAt: new Date(FIXTURE_NOW).toISOString(),
             lastSeen: null,
@@ -35,7 +35,7 @@ describe("GET /team", () => {
     test("lists a disabled rep only on a date that they worked", async context => {
         const { supervisor, rep } = await startWorkingDayFixture(context);
         await supervisor.patch(`/users/${rep.user.id}`, { active: false });
-        assertFields(await getFirstMember(supervisor), { userId: rep.user.id, status: "open" });
+        assertContains(await getFirstMember(supervisor), { userId: rep.user.id, status: "open" });
         assert.deepEqual((await getJson(supervisor, "/team?date=2027-03-30")).items, []);
     });
 
@@ -69,7 +69,7 @@ describe("GET /team", () => {
             followUp: { dueDate: day.date, task: "Return" },
         });
         await postAudit(rep, day, unplannedOutlet);
-        assertFields(await getFirstMember(supervisor), {
+        assertContains(await getFirstMember(supervisor), {
             plannedCount: 3,
             plannedVisitedCount: 2,
             visitedCount: 3,

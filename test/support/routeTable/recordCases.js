@@ -1,5 +1,6 @@
 import { buildAttendanceDay, buildAudit, buildMissedVisit, buildPhotoForm } from "../records.js";
 import { buildSampleAudit, buildSampleCorrection, SAMPLE_DATE } from "../sampleRecords.js";
+import { buildImportForm } from "../spreadsheets.js";
 import {
     defineBodyCase,
     defineCase,
@@ -110,11 +111,8 @@ export const reportCases = [
     ),
 ];
 
-const buildImportForm = ({ items }) => {
-    const form = new FormData();
-    form.append("file", new Blob([`Code,Name\n${items.outlets.code},Imported\n`]), "outlets.csv");
-    return form;
-};
+const buildOutletImport = ({ items }) =>
+    buildImportForm(`Code,Name\n${items.outlets.code},Imported\n`);
 
 const defineExportCases = (kind, statuses, filterNames) =>
     [
@@ -129,7 +127,7 @@ const defineExportCases = (kind, statuses, filterNames) =>
 export const spreadsheetCases = [
     defineCase("POST /imports/:kind", SUPERVISOR_SCOPED, "", target => ({
         params: { kind: "outlets" },
-        body: buildImportForm(target),
+        body: buildOutletImport(target),
     })),
     ...defineExportCases("attendance", SCOPED, ["userId"]),
     ...["audits", "stock", "missed-visits"].flatMap(kind =>
