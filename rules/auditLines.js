@@ -13,7 +13,7 @@ import {
 } from "./fields.js";
 import { MAX_PRICE, MAX_TEXT_LENGTH } from "./limits.js";
 
-export const AUDIT_STEP_COUNT = 8;
+const AUDIT_STEP_COUNT = 8;
 export const DAMAGE_REASON_LABELS = { damaged: "Damaged", expired: "Expired" };
 
 const priceField = z

@@ -13,3 +13,6 @@ export const foldText = text =>
 
 /** Returns one folded string in which a folded query matches within a single value only. */
 export const buildSearchText = (...values) => values.filter(Boolean).map(foldText).join("\n");
+
+/** Returns one line of display text from the `details` that are not empty. */
+export const joinDetails = (...details) => details.filter(Boolean).join(" · ");

@@ -25,7 +25,6 @@ export const openDependencies = async ({ settings, ...overrides }) => {
     const maps = overrides.maps ?? (await openMaps({ mapFile, logger }));
     const database = overrides.database ?? openDataDirectoryDatabase(dataDirectory);
     const writer = createWriter(database);
-    const shutdownHooks = [];
 
     const dependencies = {
         settings,
@@ -37,11 +36,9 @@ export const openDependencies = async ({ settings, ...overrides }) => {
         mailer: overrides.mailer ?? createMailer({ smtpUrl, mailFrom, logger }),
         mediaStore: overrides.mediaStore ?? createDiskMediaStore(getMediaDirectory(dataDirectory)),
         passwordHasher: overrides.passwordHasher ?? createPasswordHasher(),
-        addShutdownHook: hook => shutdownHooks.push(hook),
     };
 
     const closeDependencies = async () => {
-        await Promise.all(shutdownHooks.map(hook => hook()));
         await writer.flush();
         database.close();
     };

@@ -9,7 +9,7 @@ const migrations = readdirSync(MIGRATIONS_DIRECTORY)
 
 export const FORMAT_VERSION = migrations.at(-1).version;
 
-export const getFormatVersion = database => database.pragma("user_version", { simple: true });
+const getFormatVersion = database => database.pragma("user_version", { simple: true });
 
 export const assertFormatSupported = database => {
     const storedVersion = getFormatVersion(database);

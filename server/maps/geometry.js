@@ -1,7 +1,7 @@
 export const getPointDistance = (first, second) =>
     Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
 
-export const interpolatePoint = (start, end, fraction) => ({
+const interpolatePoint = (start, end, fraction) => ({
     x: start.x + (end.x - start.x) * fraction,
     y: start.y + (end.y - start.y) * fraction,
 });

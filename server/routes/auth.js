@@ -25,7 +25,7 @@ import { parseInput } from "../validation.js";
 
 export const MAX_SIGN_UPS_PER_IP = 60;
 export const MAX_RESETS_PER_EMAIL = 5;
-export const MAX_RESETS_PER_IP = 300;
+const MAX_RESETS_PER_IP = 300;
 
 const anyAddressSchema = z.object({ email: z.string("Enter an e-mail address.") });
 

@@ -29,9 +29,7 @@ export { default as YesNo } from "./controls/YesNo.jsx";
 export { useAsyncAction } from "./controls/useAsyncAction.js";
 
 export { default as EmptyState } from "./feedback/EmptyState.jsx";
-export { default as ErrorState } from "./feedback/ErrorState.jsx";
 export { default as LoadingState } from "./feedback/LoadingState.jsx";
-export { default as OfflineState } from "./feedback/OfflineState.jsx";
 export { default as QueryState } from "./feedback/QueryState.jsx";
 export { default as RefreshErrorNotice } from "./feedback/RefreshErrorNotice.jsx";
 export { confirmAction } from "./feedback/confirmStore.js";
@@ -70,8 +68,6 @@ export { default as SearchList } from "./lists/SearchList.jsx";
 export { useSearch } from "./lists/useSearch.js";
 
 export { default as DateRangeButton } from "./overlays/DateRangeButton.jsx";
-export { default as DateRangeDialog } from "./overlays/DateRangeDialog.jsx";
-export { default as Dialog } from "./overlays/Dialog.jsx";
 export { default as PickerSheet } from "./overlays/PickerSheet.jsx";
 export { default as Sheet } from "./overlays/Sheet.jsx";
 export { describeRange, getRecentRange } from "./overlays/dateRanges.js";

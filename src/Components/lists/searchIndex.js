@@ -5,7 +5,7 @@ const ITEMS_PER_FRAME = 500;
 // Folding is the slow part of a search, so an item keeps its text when its list is sorted or updated.
 const cachesBySelector = new WeakMap();
 
-const getSearchText = (item, getSearchValues) => {
+export const getSearchText = (item, getSearchValues) => {
     if (!cachesBySelector.has(getSearchValues)) {
         cachesBySelector.set(getSearchValues, new WeakMap());
     }

@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from "@tanstack/react-query";
 import { useState } from "react";
 import { v4 as createUuid } from "uuid";
 import { describeDate } from "../../../rules/dates.js";
+import { joinDetails } from "../../../rules/text.js";
 import { listAttendanceDays, saveAttendanceCorrection } from "../../Api/attendance.js";
 import {
     Button,
@@ -18,6 +19,7 @@ import {
 } from "../../Components/index.js";
 import { useList } from "../../stores/lists.js";
 import { useApi } from "../../stores/session.js";
+import { invalidateStoredQueries } from "../../stores/storedQuery.js";
 import { useToday } from "../../stores/today.js";
 import CorrectionFields from "./CorrectionFields.jsx";
 import { createCorrectionFormSchema, createCorrectionTarget } from "./correctionForm.js";
@@ -56,7 +58,7 @@ const AttendanceCorrection = ({ navigation, route: { params } }) => {
     const saveCorrection = createSubmitHandler(form, async correction => {
         await saveAttendanceCorrection(api, correction);
         // Every stored screen may show these hours: both histories, the day and the team.
-        queryClient.invalidateQueries({ predicate: query => query.meta?.isStored === true });
+        invalidateStoredQueries(queryClient);
         showToast(target.day ? "Correction saved" : "Day added");
         allowLeave();
         navigation.goBack();
@@ -65,10 +67,7 @@ const AttendanceCorrection = ({ navigation, route: { params } }) => {
     return (
         <Screen
             title={isDayFixed ? "Correct Day" : "Add Missing Day"}
-            subtitle={
-                isDayFixed &&
-                [describeDate(date, "EEE d MMM"), personName].filter(Boolean).join(" · ")
-            }
+            subtitle={isDayFixed && joinDetails(describeDate(date, "EEE d MMM"), personName)}
             footer={
                 <>
                     <FormError form={form} />

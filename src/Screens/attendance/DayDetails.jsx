@@ -1,5 +1,6 @@
 import { describeDistance } from "../../../rules/geo.js";
 import { describeCount } from "../../../rules/numbers.js";
+import { getRouteLengthMeters } from "../../../rules/routeOrder.js";
 import {
     AppText,
     Card,
@@ -12,7 +13,7 @@ import {
 import MapView from "../../Components/map/MapView.jsx";
 import CaptureCard from "./CaptureCard.jsx";
 import CorrectionNotice from "./CorrectionNotice.jsx";
-import { getRouteLengthMeters, listRouteMarkers } from "./dayRoute.js";
+import { listRouteMarkers } from "./dayRoute.js";
 import DayStatusPills from "./DayStatusPills.jsx";
 import { describeHours, describeTime, listCaptures } from "./dayText.js";
 import VisitRow from "./VisitRow.jsx";

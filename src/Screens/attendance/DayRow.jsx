@@ -2,6 +2,7 @@ import { memo } from "react";
 import { StyleSheet } from "react-native";
 import { describeDate, describeDuration } from "../../../rules/dates.js";
 import { describeCount } from "../../../rules/numbers.js";
+import { joinDetails } from "../../../rules/text.js";
 import { AppText, Column, FlagPills, ListCard, Row } from "../../Components/index.js";
 import PhotoImage from "../../Components/photo/PhotoImage.jsx";
 import { radii, sizes } from "../../Config/theme.js";
@@ -17,9 +18,10 @@ const describeTimes = ({ status, effectiveCheckInAt, effectiveCheckOutAt }) => {
 };
 
 const describeWork = ({ minutesWorked, visitCount }) =>
-    [minutesWorked !== null && describeDuration(minutesWorked), describeCount(visitCount, "visit")]
-        .filter(Boolean)
-        .join(" · ");
+    joinDetails(
+        minutesWorked !== null && describeDuration(minutesWorked),
+        describeCount(visitCount, "visit"),
+    );
 
 const DayRow = ({ day, showName, onPress }) => {
     const dateText = describeDate(day.date, "EEE d MMM");

@@ -2,6 +2,7 @@ import { AlertTriangle, Clock } from "react-native-feather";
 import { summarizeDays } from "../../../rules/attendanceTotals.js";
 import { describeDuration } from "../../../rules/dates.js";
 import { describeCount } from "../../../rules/numbers.js";
+import { joinDetails } from "../../../rules/text.js";
 import {
     AppText,
     Card,
@@ -28,7 +29,7 @@ const MonthTotals = ({ days }) => {
                 <Column flex gap="none">
                     <AppText variant="title">{describeDuration(totals.minutesWorked)}</AppText>
                     <AppText variant="caption" color="textSecondary">
-                        {details.filter(Boolean).join(" · ")}
+                        {joinDetails(...details)}
                     </AppText>
                 </Column>
             </Row>

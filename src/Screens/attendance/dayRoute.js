@@ -1,4 +1,4 @@
-import { getDistanceMeters, hasPosition } from "../../../rules/geo.js";
+import { hasPosition } from "../../../rules/geo.js";
 import { CAPTURE_LABELS, describePlace, describeTime, getCapture } from "./dayText.js";
 
 export const CAPTURE_MARKER_KINDS = { checkIn: "start", checkOut: "end" };
@@ -51,11 +51,3 @@ export const listRouteMarkers = day =>
         ...day.visits.map(createVisitMarker),
         createCaptureMarker(day, "checkOut"),
     ].filter(hasPosition);
-
-export const getRouteLengthMeters = positions =>
-    positions
-        .slice(1)
-        .reduce(
-            (total, position, index) => total + getDistanceMeters(positions[index], position),
-            0,
-        );

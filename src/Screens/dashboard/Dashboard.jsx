@@ -1,8 +1,8 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { isSupervisor } from "../../../rules/accounts.js";
 import { Screen } from "../../Components/index.js";
-import { useUser } from "../../stores/session.js";
-import { useWorkspace } from "../../stores/syncContext.js";
+import { useRefreshAll, useUser } from "../../stores/session.js";
+import { invalidateTeam } from "../../stores/team.js";
 import { useTodayAttendance } from "../../stores/today.js";
 import { useDayPlan } from "../plan/useDayPlan.js";
 import { QuickActions, SupervisorActions } from "./ActionTiles.jsx";
@@ -50,10 +50,9 @@ const SupervisorSections = () => {
 
 const Dashboard = () => {
     const user = useUser();
-    const { refreshAll } = useWorkspace();
+    const refreshAll = useRefreshAll();
     const queryClient = useQueryClient();
-    const refreshDashboard = () =>
-        Promise.all([refreshAll(), queryClient.invalidateQueries({ queryKey: ["team"] })]);
+    const refreshDashboard = () => Promise.all([refreshAll(), invalidateTeam(queryClient)]);
 
     return (
         <Screen

@@ -1,11 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import { MapPin, UserCheck } from "react-native-feather";
 import { describeCount, describeInteger } from "../../../rules/numbers.js";
-import { getTeam } from "../../Api/reports.js";
 import { FigureCard, Grid } from "../../Components/index.js";
-import { useApi } from "../../stores/session.js";
-import { useStoredQuery } from "../../stores/storedQuery.js";
-import { useToday } from "../../stores/today.js";
+import { useTeam } from "../../stores/team.js";
 
 const describeTeam = members => {
     const describeTotal = field =>
@@ -25,12 +22,7 @@ const describeTeam = members => {
 
 const TeamFigures = () => {
     const navigation = useNavigation();
-    const api = useApi();
-    const today = useToday();
-    const { data: team, error } = useStoredQuery({
-        queryKey: ["team", today],
-        queryFn: ({ signal }) => getTeam(api, today, { signal }),
-    });
+    const { data: team, error } = useTeam();
     const unknownFigure = { value: "—", caption: error ? "Not available" : "Loading…" };
     const { started = unknownFigure, visited = unknownFigure } = team
         ? describeTeam(team.items)

@@ -1,5 +1,4 @@
 import { MapPin, Phone } from "react-native-feather";
-import { useCallPhone } from "../../Components/content/useCallPhone.js";
 import {
     AppText,
     Avatar,
@@ -10,6 +9,7 @@ import {
     IconText,
     Row,
     Section,
+    useCallPhone,
 } from "../../Components/index.js";
 import { useList } from "../../stores/lists.js";
 

@@ -1,6 +1,7 @@
 import { useCallback } from "react";
 import { Truck } from "react-native-feather";
 import { isSupervisor } from "../../../rules/accounts.js";
+import { joinDetails } from "../../../rules/text.js";
 import StoredListState from "../../Components/feedback/StoredListState.jsx";
 import { EmptyState, ListCard, Screen, SearchList } from "../../Components/index.js";
 import { useList } from "../../stores/lists.js";
@@ -18,7 +19,7 @@ const Distributors = ({ navigation }) => {
         ({ item: { id, name, code, contactName } }) => (
             <ListCard
                 title={name}
-                subtitle={[code, contactName].filter(Boolean).join(" · ")}
+                subtitle={joinDetails(code, contactName)}
                 onPress={() => navigation.navigate("DistributorDetail", { distributorId: id })}
             />
         ),

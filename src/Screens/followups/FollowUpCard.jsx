@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { Check, Clock } from "react-native-feather";
 import { countDaysBetween, describeDate } from "../../../rules/dates.js";
 import { describeCount } from "../../../rules/numbers.js";
+import { joinDetails } from "../../../rules/text.js";
 import { useAsyncAction } from "../../Components/controls/useAsyncAction.js";
 import { Button, Checkbox, ListCard, Pill, Row } from "../../Components/index.js";
 import { useUser } from "../../stores/session.js";
@@ -35,9 +36,7 @@ const FollowUpCard = ({ followUp, onSetDone, showOutlet = true }) => {
         <ListCard
             title={task}
             titleLineCount={showOutlet ? 2 : 0}
-            subtitle={[showOutlet && outletName, userId !== user.id && userName]
-                .filter(Boolean)
-                .join(" · ")}
+            subtitle={joinDetails(showOutlet && outletName, userId !== user.id && userName)}
             tone={dueState.tone}
             leading={<Checkbox hideLabel label={task} value={done} onChange={toggleDone} />}
             actions={

@@ -1,10 +1,9 @@
 import { memo } from "react";
 import { AUDIT_STATUS_LABELS } from "../../../rules/audit.js";
 import { describeTimestamp } from "../../../rules/dates.js";
+import { joinDetails } from "../../../rules/text.js";
 import { AppText, FlagPills, ListCard, Pill, Row } from "../../Components/index.js";
 import { AUDIT_STATUS_TONES } from "./auditStatus.js";
-
-const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
 
 const AuditCard = ({ audit, showsUserName, selected, onPress }) => {
     const { status, shelfShare, rating } = audit;
@@ -12,7 +11,7 @@ const AuditCard = ({ audit, showsUserName, selected, onPress }) => {
     return (
         <ListCard
             title={audit.outletName}
-            subtitle={joinParts(
+            subtitle={joinDetails(
                 describeTimestamp(audit.startedAt),
                 showsUserName && audit.userName,
                 audit.distributorName,
@@ -26,7 +25,7 @@ const AuditCard = ({ audit, showsUserName, selected, onPress }) => {
                 <AppText variant="caption">
                     {status === "draft"
                         ? "Tap to finish it"
-                        : joinParts(`${shelfShare}% share`, rating && `Rated ${rating} of 5`)}
+                        : joinDetails(`${shelfShare}% share`, rating && `Rated ${rating} of 5`)}
                 </AppText>
             </Row>
             <FlagPills flags={audit.flags} />

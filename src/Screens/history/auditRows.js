@@ -1,23 +1,14 @@
-import { buildSearchText, foldText } from "../../../rules/text.js";
+import { foldText } from "../../../rules/text.js";
+import { getSearchText } from "../../Components/lists/searchIndex.js";
 
 const ID_FILTER_NAMES = ["userId", "outletId", "distributorId"];
 
-const searchTextsByRow = new WeakMap();
-
-const getSearchText = row => {
-    if (!searchTextsByRow.has(row)) {
-        searchTextsByRow.set(
-            row,
-            buildSearchText(
-                row.outletName,
-                row.outletCode,
-                row.distributorName,
-                row.distributorCode,
-            ),
-        );
-    }
-    return searchTextsByRow.get(row);
-};
+const getSearchValues = row => [
+    row.outletName,
+    row.outletCode,
+    row.distributorName,
+    row.distributorCode,
+];
 
 /** The server searches by the distributor's code but does not return it. */
 export const addDistributorCodes = (rows, distributorsById) =>
@@ -31,7 +22,7 @@ export const filterAuditRows = (rows, filters) => {
             (!filters.from || row.date >= filters.from) &&
             (!filters.to || row.date <= filters.to) &&
             ID_FILTER_NAMES.every(name => !filters[name] || row[name] === filters[name]) &&
-            (query === "" || getSearchText(row).includes(query)),
+            (query === "" || getSearchText(row, getSearchValues).includes(query)),
     );
 };
 

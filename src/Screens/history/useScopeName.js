@@ -1,3 +1,4 @@
+import { joinDetails } from "../../../rules/text.js";
 import { useList } from "../../stores/lists.js";
 
 const useItemName = (listName, itemId) =>
@@ -5,10 +6,8 @@ const useItemName = (listName, itemId) =>
 
 /** Returns the names of the rep, outlet and distributor that a history is limited to. */
 export const useScopeName = ({ userId, outletId, distributorId }) =>
-    [
+    joinDetails(
         useItemName("users", userId),
         useItemName("outlets", outletId),
         useItemName("distributors", distributorId),
-    ]
-        .filter(Boolean)
-        .join(" · ");
+    );

@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import { Crosshair, MapPin, Phone } from "react-native-feather";
 import { describeDistance, getDistanceMeters, hasPosition } from "../../../rules/geo.js";
-import { useCallPhone } from "../../Components/content/useCallPhone.js";
 import {
     AppText,
     Button,
@@ -11,6 +10,7 @@ import {
     IconText,
     Pill,
     Row,
+    useCallPhone,
 } from "../../Components/index.js";
 import { FIX_FAILURES } from "../../Components/location/fixFailures.js";
 import { useLocationFix } from "../../Components/location/useLocationFix.js";

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { CheckCircle } from "react-native-feather";
+import { joinDetails } from "../../../rules/text.js";
 import { getReportPage } from "../../Api/reports.js";
 import {
     AppText,
@@ -64,7 +65,7 @@ const ReportDetail = ({ navigation, route }) => {
     return (
         <Screen
             title={title}
-            subtitle={[describeRange(filters), scopeName].filter(Boolean).join(" · ")}
+            subtitle={joinDetails(describeRange(filters), scopeName)}
             scroll={false}
             toolbar={
                 tabs.length > 1 && (

@@ -1,10 +1,10 @@
 import { describeDate, describeTimestamp } from "../../../rules/dates.js";
 import { MISSED_VISIT_REASON_LABELS } from "../../../rules/missedVisit.js";
 import { describeCount, describeInteger } from "../../../rules/numbers.js";
+import { joinDetails } from "../../../rules/text.js";
 import { describePrice } from "../history/sections/describePrice.js";
 import { createDamageLink, createFindingLink, createStockOutLink } from "./reportLinks.js";
 
-const joinParts = (...parts) => parts.filter(Boolean).join(" · ");
 const describeShortDate = date => describeDate(date, "d MMM");
 const describeOffer = ({ brand, product }) => `${brand} ${product}`.trim();
 
@@ -20,7 +20,7 @@ export const REPORT_LISTS = {
         emptyTitle: "No such audits for these dates",
         describeItem: audit => ({
             title: audit.outletName,
-            subtitle: joinParts(describeTimestamp(audit.startedAt), audit.userName),
+            subtitle: joinDetails(describeTimestamp(audit.startedAt), audit.userName),
         }),
         getLink: audit => ["AuditDetail", { auditId: audit.id }],
     },
@@ -31,7 +31,7 @@ export const REPORT_LISTS = {
         emptyTitle: "No shop was closed or refused",
         describeItem: visit => ({
             title: visit.outletName,
-            subtitle: joinParts(describeTimestamp(visit.visitedAt), visit.userName),
+            subtitle: joinDetails(describeTimestamp(visit.visitedAt), visit.userName),
             value: MISSED_VISIT_REASON_LABELS[visit.reason],
         }),
         getLink: visit => ["MissedVisitDetail", { visitId: visit.id }],
@@ -43,7 +43,7 @@ export const REPORT_LISTS = {
         emptyTitle: "No outlets here",
         describeItem: outlet => ({
             title: outlet.outletName,
-            subtitle: joinParts(outlet.userName ?? "No rep", outlet.distributorName),
+            subtitle: joinDetails(outlet.userName ?? "No rep", outlet.distributorName),
             value: outlet.lastVisitDate ? describeDate(outlet.lastVisitDate) : "Never",
         }),
         getLink: ({ outletId }) => ["OutletDetail", { outletId }],
@@ -80,7 +80,7 @@ export const REPORT_LISTS = {
         emptyTitle: "No shop is known to be out",
         describeItem: outlet => ({
             title: outlet.outletName,
-            subtitle: joinParts(outlet.userName, outlet.distributorName),
+            subtitle: joinDetails(outlet.userName, outlet.distributorName),
             value: `Out on ${describeShortDate(outlet.date)}`,
         }),
         getLink: ({ auditId }) => ["AuditDetail", { auditId }],
@@ -123,7 +123,7 @@ export const REPORT_LISTS = {
         emptyTitle: "No follow-up is overdue",
         describeItem: followUp => ({
             title: followUp.task,
-            subtitle: joinParts(followUp.outletName, followUp.userName),
+            subtitle: joinDetails(followUp.outletName, followUp.userName),
             value: `Due ${describeShortDate(followUp.dueDate)}`,
         }),
         getLink: ({ auditId }) => ["AuditDetail", { auditId }],

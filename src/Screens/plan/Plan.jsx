@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { ArrowRight, Calendar } from "react-native-feather";
 import { describeDate } from "../../../rules/dates.js";
 import { describeDistance, getDistanceMeters } from "../../../rules/geo.js";
-import { isFollowUpDue } from "../../../rules/plan.js";
+import { getDueOutletIds } from "../../../rules/plan.js";
 import { getRouteLengthMeters, MAX_ROUTED_STOP_COUNT } from "../../../rules/routeOrder.js";
 import StoredListState from "../../Components/feedback/StoredListState.jsx";
 import { AppText, Button, Card, Column, EmptyState, List, Screen } from "../../Components/index.js";
@@ -44,13 +44,7 @@ const StopList = ({ plan, onOpenOutlet }) => {
     const visitStates = useVisitStates();
     const refreshAll = useRefreshAll();
     const followUps = useFollowUps().items;
-    const dueOutletIds = useMemo(
-        () =>
-            new Set(
-                followUps.filter(item => isFollowUpDue(item, today)).map(item => item.outletId),
-            ),
-        [followUps, today],
-    );
+    const dueOutletIds = useMemo(() => getDueOutletIds(followUps, today), [followUps, today]);
 
     return (
         <List

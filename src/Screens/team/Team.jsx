@@ -2,7 +2,6 @@ import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 import { UserPlus, Users } from "react-native-feather";
 import { describeDate } from "../../../rules/dates.js";
-import { getTeam } from "../../Api/reports.js";
 import {
     ChipGroup,
     EmptyState,
@@ -11,8 +10,7 @@ import {
     Screen,
     SearchList,
 } from "../../Components/index.js";
-import { useApi } from "../../stores/session.js";
-import { useStoredQuery } from "../../stores/storedQuery.js";
+import { useTeam } from "../../stores/team.js";
 import { useToday } from "../../stores/today.js";
 import MemberCard from "./MemberCard.jsx";
 import TeamMap from "./TeamMap.jsx";
@@ -77,13 +75,9 @@ const MemberList = ({ members, query }) => {
 };
 
 const Team = ({ navigation }) => {
-    const api = useApi();
     const today = useToday();
     const isFocused = useIsFocused();
-    const query = useStoredQuery({
-        queryKey: ["team", today],
-        queryFn: ({ signal }) => getTeam(api, today, { signal }),
-    });
+    const query = useTeam();
 
     const { refetch } = query;
     useEffect(() => {

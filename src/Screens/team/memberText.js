@@ -5,6 +5,7 @@ import {
     getCaptureTime,
     toCaptureTimestamp,
 } from "../../../rules/dates.js";
+import { joinDetails } from "../../../rules/text.js";
 
 export const MEMBER_STATUSES = {
     notStarted: { label: "Not started", tone: "warning" },
@@ -30,7 +31,7 @@ export const describeProgress = ({ plannedCount, plannedVisitedCount, visitedCou
 };
 
 export const describeLastSeen = ({ at, place }) =>
-    [`Last seen ${getCaptureTime(at)}`, place].filter(Boolean).join(" · ");
+    joinDetails(`Last seen ${getCaptureTime(at)}`, place);
 
 /** A silent phone may hold unsent work, so a long silence says so. */
 export const describeLastContact = ({ invited, lastContactAt }, now) => {

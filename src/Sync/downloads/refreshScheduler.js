@@ -4,7 +4,7 @@ import { getRetryDelayMs } from "../../../rules/protocol.js";
 import { coalesceCalls } from "../concurrency.js";
 
 const VALUE_NAME = "lastRefresh";
-export const REFRESH_INTERVAL_MS = 15 * 60_000;
+const REFRESH_INTERVAL_MS = 15 * 60_000;
 
 /**
  * Runs `refreshData` on request, again after each interval, and with backoff after a failure.

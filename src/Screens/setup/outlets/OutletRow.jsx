@@ -2,8 +2,8 @@ import { memo } from "react";
 import { Calendar, User } from "react-native-feather";
 import { hasPosition } from "../../../../rules/geo.js";
 import { describeWeekdays } from "../../../../rules/territory.js";
+import { joinDetails } from "../../../../rules/text.js";
 import { ListCard, Pill, Row } from "../../../Components/index.js";
-import { joinDetails } from "../records/definitionParts.js";
 import { UNASSIGNED_LABEL } from "./useAssigneeOptions.js";
 
 const getAssigneePill = assignee => {

@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 import { ROLE_LABELS } from "../../../../rules/accounts.js";
+import { joinDetails } from "../../../../rules/text.js";
 import { useList } from "../../../stores/lists.js";
 import { getAccountStatus } from "../people/getAccountStatus.js";
-import { joinDetails } from "../records/definitionParts.js";
 
 export const UNASSIGNED_LABEL = "Unassigned";
 

@@ -8,5 +8,3 @@ export const ADDRESS_FIELD = {
     placeholder: "Optional",
     multiline: true,
 };
-
-export const joinDetails = (...details) => details.filter(Boolean).join(" · ");

@@ -1,6 +1,7 @@
 // What differs between the territory resources; the list and the form are shared.
 import { Award, Crosshair, Package, Truck, UserCheck } from "react-native-feather";
 import { isCampaignActive, territorySchemas } from "../../../../rules/territory.js";
+import { joinDetails } from "../../../../rules/text.js";
 import {
     CODE_INPUT_PROPS,
     DateField,
@@ -10,7 +11,7 @@ import {
     StoredListPicker,
 } from "../../../Components/index.js";
 import { outletDefinition } from "../outlets/outletDefinition.js";
-import { ADDRESS_FIELD, joinDetails, NAME_FIELD } from "./definitionParts.js";
+import { ADDRESS_FIELD, NAME_FIELD } from "./definitionParts.js";
 
 const PHONE_FIELD = { name: "phone", label: "Phone", placeholder: "Optional", inputMode: "tel" };
 
