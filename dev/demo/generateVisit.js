@@ -86,11 +86,11 @@ export const generateAudit = ({ random, user, territory, day, outlet, startedAt,
         })),
         competitors: generateCompetitorLines(random),
         stock: products.map((product, index) => {
-            const isSoldOut = random.nextBoolean(0.02 + 0.14 / (index + 1));
+            const isOutOfStock = random.nextBoolean(0.02 + 0.14 / (index + 1));
             return {
                 productId: product.id,
-                shelfQty: isSoldOut ? 0 : random.nextInteger(2, 24),
-                storeQty: isSoldOut ? 0 : 12 * random.nextInteger(0, 3),
+                shelfQty: isOutOfStock ? 0 : random.nextInteger(2, 24),
+                storeQty: isOutOfStock ? 0 : 12 * random.nextInteger(0, 3),
             };
         }),
         damages: random.nextBoolean(0.1)

@@ -24,9 +24,9 @@ export const seedOrganisation = (database, options) => {
     const reps = users.filter(user => user.role === "rep");
 
     const territory = generateTerritory({ ...options, reps });
-    const change = { orgPk: organisation.pk, date: foundingDate };
+    const writeContext = { orgPk: organisation.pk, date: foundingDate };
     for (const [resource, items] of Object.entries(territory)) {
-        items.forEach(item => insertTerritoryItem(database, resource, change, item));
+        items.forEach(item => insertTerritoryItem(database, resource, writeContext, item));
     }
     return { supervisor: users.find(user => user.role === "supervisor"), reps, territory };
 };

@@ -2,7 +2,7 @@ import { RateLimiterMemory } from "rate-limiter-flexible";
 import { ApiError } from "../errors.js";
 import { createSerialQueue } from "../serialQueue.js";
 
-const GUESS_WINDOW_SECONDS = 15 * 60;
+const FAILURE_WINDOW_SECONDS = 15 * 60;
 const REQUEST_WINDOW_SECONDS = 60 * 60;
 
 export const MAX_FAILURES_PER_EMAIL_AND_IP = 10;
@@ -29,10 +29,10 @@ export const createHourlyThrottle = maxCount => {
 };
 
 /** Limits wrong passwords or codes. Successful attempts are never counted. */
-export const createGuessThrottle = () => {
+export const createFailedAttemptThrottle = () => {
     const failures = new RateLimiterMemory({
         points: MAX_FAILURES_PER_IP,
-        duration: GUESS_WINDOW_SECONDS,
+        duration: FAILURE_WINDOW_SECONDS,
     });
     const enqueue = createSerialQueue();
 

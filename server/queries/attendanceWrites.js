@@ -11,7 +11,7 @@ import { parseInput } from "../validation.js";
 import { getEffectiveTimes } from "./attendanceDayItems.js";
 import { listCaptures, listCorrections } from "./attendanceReads.js";
 import { detectClockSkew } from "./clockSkew.js";
-import { registerCitedPhoto } from "./photos.js";
+import { registerPhotoReference } from "./photos.js";
 import { findUser } from "./users.js";
 
 const MAX_CAPTURES_PER_TYPE = 20;
@@ -51,7 +51,7 @@ const storeCapture = (database, storedDay, capture, upload) => {
     if (earlierCaptures.length >= MAX_CAPTURES_PER_TYPE) {
         throw new ApiError("conflict", "This day was recorded too many times. The first counts.");
     }
-    registerCitedPhoto(database, upload.user, {
+    registerPhotoReference(database, upload.user, {
         type: "attendance",
         recordId: storedDay.id,
         key: capture.photoKey,

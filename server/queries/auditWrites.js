@@ -6,7 +6,7 @@ import { findAuditDetail } from "./auditReads.js";
 import { assertSameUpload } from "./duplicateUploads.js";
 import { insertFollowUp } from "./followUps.js";
 import { advanceLastAuditDate } from "./outlets.js";
-import { registerCitedPhoto } from "./photos.js";
+import { registerPhotoReference } from "./photos.js";
 import {
     findVisitPk,
     resolveVisitValues,
@@ -40,7 +40,7 @@ const insertAudit = (database, audit, upload) => {
     getStatement(database, INSERT_LINES).run(auditPk, lines);
     audit.photos.forEach(({ key }, index) => {
         const photo = { type: "audit", recordId: audit.id, key, field: `photos.${index}.key` };
-        registerCitedPhoto(database, upload.user, photo);
+        registerPhotoReference(database, upload.user, photo);
     });
     if (audit.followUp) {
         insertFollowUp(database, auditPk, audit.followUp);

@@ -1,7 +1,7 @@
 import { ApiError } from "../errors.js";
 
 // UTF-8 cannot hold an unpaired surrogate, so free text is stored after toWellFormed().
-const serialize = body =>
+const serializeBody = body =>
     JSON.stringify(body, (_key, value) =>
         typeof value === "string" ? value.toWellFormed() : value,
     );
@@ -12,7 +12,8 @@ const serialize = body =>
  */
 export const assertSameUpload = ({ schema, body, storedItem, user, recordName }) => {
     const isSame =
-        storedItem?.userId === user.id && serialize(schema.parse(storedItem)) === serialize(body);
+        storedItem?.userId === user.id &&
+        serializeBody(schema.parse(storedItem)) === serializeBody(body);
     if (!isSame) {
         throw new ApiError(
             "conflict",

@@ -1,7 +1,7 @@
 import { missedVisitSchema } from "../../rules/missedVisit.js";
 import { getStatement } from "../database/connection.js";
 import { assertSameUpload } from "./duplicateUploads.js";
-import { registerCitedPhoto } from "./photos.js";
+import { registerPhotoReference } from "./photos.js";
 import { findVisitRow, iterateVisitBatches, listVisitRows } from "./visitFilters.js";
 import { listPendingPhotoKeys, toVisitItem, VISIT_COLUMNS, VISIT_JOINS } from "./visitReads.js";
 import {
@@ -54,7 +54,7 @@ export const storeMissedVisit = (database, visit, upload) => {
         return { created: false };
     }
     const values = resolveVisitValues(database, { visit, timestamps: [visit.visitedAt] }, upload);
-    registerCitedPhoto(database, user, {
+    registerPhotoReference(database, user, {
         type: "visit",
         recordId: id,
         key: photoKey,

@@ -1,4 +1,4 @@
-// `change` is {orgPk, date}, as in territoryWrites.js.
+// `writeContext` is {orgPk, date}, as in territoryWrites.js.
 import { getStatement } from "../database/connection.js";
 import { updateOutletHistory } from "./outletHistory.js";
 import { allocateRevision } from "./revisions.js";
@@ -26,23 +26,26 @@ const setOutletColumn = (database, { orgPk, date }, outletPks, { column, value }
     updateOutletHistory(database, outletPks, date);
 };
 
-export const assignOutlets = (database, change, outletPks, userPk) =>
-    setOutletColumn(database, change, outletPks, { column: "assigned_user_pk", value: userPk });
+export const assignOutlets = (database, writeContext, outletPks, userPk) =>
+    setOutletColumn(database, writeContext, outletPks, {
+        column: "assigned_user_pk",
+        value: userPk,
+    });
 
-export const scheduleOutlets = (database, change, outletPks, visitWeekdays) =>
-    setOutletColumn(database, change, outletPks, {
+export const scheduleOutlets = (database, writeContext, outletPks, visitWeekdays) =>
+    setOutletColumn(database, writeContext, outletPks, {
         column: "weekday_mask",
         value: toWeekdayMask(visitWeekdays),
     });
 
-export const detachOutletsFromDistributor = (database, change, distributorPk) => {
+export const detachOutletsFromDistributor = (database, writeContext, distributorPk) => {
     const outletPks = getStatement(
         database,
         "SELECT pk FROM outlets WHERE distributor_pk = ? AND deleted = 0",
     )
         .all(distributorPk)
         .map(({ pk }) => pk);
-    setOutletColumn(database, change, outletPks, { column: "distributor_pk", value: null });
+    setOutletColumn(database, writeContext, outletPks, { column: "distributor_pk", value: null });
 };
 
 /** Sets the outlet's last audit date unless it already has the same or a later one. */

@@ -48,8 +48,8 @@ export const storePhoto = (database, { key, contentHash }, { user, receivedAt })
     return { created: true };
 };
 
-/** Validates a `key` that a record of `user` cites in `field`, and tracks it until it arrives. */
-export const registerCitedPhoto = (database, user, { type, recordId, key, field }) => {
+/** Validates a `key` that a record of `user` references in `field`, and tracks it until it arrives. */
+export const registerPhotoReference = (database, user, { type, recordId, key, field }) => {
     if (!isPhotoKeyOfRecord(key, { orgId: user.orgId, type, recordId })) {
         throw createFieldError(field, "This photo belongs to another record.");
     }

@@ -58,7 +58,7 @@ export const getVisitTotals = (database, { dayPk, userPk }) => {
 };
 
 const selectLastFix = (table, type) => `
-    SELECT '${type}' AS type, visit.visited_at AS at, visit.lat, visit.lng, outlets.name AS place
+    SELECT '${type}' AS type, visit.visited_at AS at, visit.lat, visit.lng, outlets.name AS locationName
     FROM ${table} AS visit CROSS JOIN outlets ON outlets.pk = visit.outlet_pk
     WHERE visit.day_pk = ? AND instr(visit.flags, '"noFix"') = 0
     ORDER BY visit.visited_ms DESC LIMIT 1`;

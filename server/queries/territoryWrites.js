@@ -1,5 +1,5 @@
-// `change` is {orgPk, date}: the organisation that is written to, and the date from which the
-// change counts in the outlet history. `values` is the output of the resource's schema. These
+// `writeContext` is {orgPk, date}: the organisation that is written to, and the date from which the
+// write counts in the outlet history. `values` is the output of the resource's schema. These
 // functions run inside the caller's transaction, and throw an ApiError before they write.
 import { randomUUID } from "node:crypto";
 import { buildSearchText } from "../../rules/text.js";
@@ -115,13 +115,13 @@ const deleteDistributorSrs = (database, orgPk, distributorPk) => {
 };
 
 /** Deleting a distributor also deletes its SRs and leaves its outlets without a distributor. */
-export const deleteTerritoryItem = (database, resource, change, pk) => {
-    markDeleted(database, resource, change.orgPk, pk);
+export const deleteTerritoryItem = (database, resource, writeContext, pk) => {
+    markDeleted(database, resource, writeContext.orgPk, pk);
     if (resource === "outlets") {
-        updateOutletHistory(database, [pk], change.date);
+        updateOutletHistory(database, [pk], writeContext.date);
     }
     if (resource === "distributors") {
-        deleteDistributorSrs(database, change.orgPk, pk);
-        detachOutletsFromDistributor(database, change, pk);
+        deleteDistributorSrs(database, writeContext.orgPk, pk);
+        detachOutletsFromDistributor(database, writeContext, pk);
     }
 };

@@ -24,14 +24,20 @@ const NOT_STARTED = {
 
 const NO_VISITS = { outletPks: [], flags: [] };
 
-const toSighting = ({ type, at, lat, lng, address }) => ({ type, at, lat, lng, place: address });
+const toLastSeenItem = ({ type, at, lat, lng, address }) => ({
+    type,
+    at,
+    lat,
+    lng,
+    locationName: address,
+});
 
 const findLastSeen = (database, day) =>
-    [...listLastVisitFixes(database, day.pk), ...day.captures.map(toSighting)]
+    [...listLastVisitFixes(database, day.pk), ...day.captures.map(toLastSeenItem)]
         .sort((first, second) => Date.parse(first.at) - Date.parse(second.at))
         .at(-1) ?? null;
 
-const describeDay = (database, { day, visits, now }) => {
+const summarizeDay = (database, { day, visits, now }) => {
     const item = toDayItem(day, now);
     return {
         status: item.status,
@@ -46,7 +52,7 @@ const describeDay = (database, { day, visits, now }) => {
     };
 };
 
-const describeProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
+const countPlanProgress = ({ outlets, followUpsByOutlet, visits, date }) => {
     const followUps = outlets
         .map(outlet => followUpsByOutlet.get(outlet.id))
         .filter(Boolean)
@@ -93,8 +99,8 @@ export const listTeamMembers = (database, caller, { date, now }) => {
             role: user.role,
             invited: Boolean(user.invited),
             lastContactAt: user.lastContactAt,
-            ...(day ? describeDay(database, { day, visits, now }) : NOT_STARTED),
-            ...describeProgress({ outlets, followUpsByOutlet, visits, date }),
+            ...(day ? summarizeDay(database, { day, visits, now }) : NOT_STARTED),
+            ...countPlanProgress({ outlets, followUpsByOutlet, visits, date }),
         };
     };
 

@@ -15,7 +15,7 @@ import {
 import { storeAttendanceCorrection, storeAttendanceDay } from "../queries/attendanceWrites.js";
 import { parseInput, parsePathId } from "../validation.js";
 import { attendanceFilterSchema, dateSortKeySchema } from "./recordFilters.js";
-import { describeUpload, sendStoredRecord } from "./recordUploads.js";
+import { createUploadContext, sendStoredRecord } from "./recordUploads.js";
 
 export const createAttendanceRouter = ({ database, writer, clock, maps, logger }) => {
     const router = Router();
@@ -33,7 +33,7 @@ export const createAttendanceRouter = ({ database, writer, clock, maps, logger }
     });
 
     router.post("/attendance", async (request, response) => {
-        const upload = describeUpload(request, clock);
+        const upload = createUploadContext(request, clock);
         const day = await addAddresses(parseInput(attendanceDaySchema, request.body));
         const { created } = await writer.write(() => storeAttendanceDay(database, day, upload));
         const item = findDayItem(database, request.caller, day.id, { now: clock.getNow() });
@@ -41,7 +41,7 @@ export const createAttendanceRouter = ({ database, writer, clock, maps, logger }
     });
 
     router.post("/attendance/corrections", requireSupervisor, async (request, response) => {
-        const upload = describeUpload(request, clock);
+        const upload = createUploadContext(request, clock);
         const correction = parseInput(correctionFieldsSchema, request.body);
         // The member's time zone can be one date ahead of the caller's.
         if (correction.date > addDaysToDate(getCallerDate(request, clock), 1)) {

@@ -16,7 +16,7 @@ import { getVisitSortKey } from "../queries/visitFilters.js";
 import { refreshRollups } from "../reports/refreshRollups.js";
 import { parseInput, parsePathId } from "../validation.js";
 import { findingFilterSchema, visitSortKeySchema } from "./recordFilters.js";
-import { describeUpload, sendStoredRecord } from "./recordUploads.js";
+import { createUploadContext, sendStoredRecord } from "./recordUploads.js";
 
 // Halves the time spent validating an audit's lines.
 const compiledAuditSchema = z.compile(auditSchema);
@@ -32,7 +32,7 @@ export const createAuditsRouter = ({ database, writer, clock, logger }) => {
         );
 
     router.post("/audits", async (request, response) => {
-        const upload = describeUpload(request, clock);
+        const upload = createUploadContext(request, clock);
         const audit = parseInput(compiledAuditSchema, request.body);
         const { created, auditPk, item } = await writer.write(() => {
             const result = storeAudit(database, audit, upload);

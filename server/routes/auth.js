@@ -15,7 +15,7 @@ import {
 } from "../accounts/codes.js";
 import { hashToken } from "../accounts/secrets.js";
 import { refreshSession, startSession } from "../accounts/sessions.js";
-import { createGuessThrottle, createHourlyThrottle } from "../accounts/throttles.js";
+import { createFailedAttemptThrottle, createHourlyThrottle } from "../accounts/throttles.js";
 import { ApiError } from "../errors.js";
 import { buildResetMail } from "../mail/messages.js";
 import { hasAnyOrganisation, insertOrganisation } from "../queries/organisations.js";
@@ -34,8 +34,8 @@ const createCredentialsError = () =>
 
 export const createAuthRouter = ({ database, writer, clock, mailer, passwordHasher, settings }) => {
     const router = Router();
-    const passwordThrottle = createGuessThrottle();
-    const codeThrottle = createGuessThrottle();
+    const passwordThrottle = createFailedAttemptThrottle();
+    const codeThrottle = createFailedAttemptThrottle();
     const countSignUpByIp = createHourlyThrottle(MAX_SIGN_UPS_PER_IP);
     const countResetByEmail = createHourlyThrottle(MAX_RESETS_PER_EMAIL);
     const countResetByIp = createHourlyThrottle(MAX_RESETS_PER_IP);

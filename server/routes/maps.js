@@ -6,19 +6,22 @@ import { parseInput } from "../validation.js";
 const MAX_TILE_ZOOM = 22;
 
 /** `z.coerce.number()` would read a blank parameter as 0. */
-const fromText = numberField =>
+const createNumericTextField = numberField =>
     z.preprocess(
         text => (typeof text === "string" && text.trim() ? Number(text) : NaN),
         numberField,
     );
 
-const positionSchema = z.object({ lat: fromText(latitudeField), lng: fromText(longitudeField) });
+const positionSchema = z.object({
+    lat: createNumericTextField(latitudeField),
+    lng: createNumericTextField(longitudeField),
+});
 
 const tileIndexField = z.int("Give a whole number within the map.").min(0);
 const tileSchema = z.object({
-    zoom: fromText(tileIndexField.max(MAX_TILE_ZOOM)),
-    x: fromText(tileIndexField),
-    y: fromText(tileIndexField),
+    zoom: createNumericTextField(tileIndexField.max(MAX_TILE_ZOOM)),
+    x: createNumericTextField(tileIndexField),
+    y: createNumericTextField(tileIndexField),
 });
 
 export const createMapsRouter = ({ maps }) => {

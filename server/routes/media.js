@@ -7,7 +7,7 @@ import { getContentHash, readPhotoFile, writePhotoFiles } from "../media/photoFi
 import { createFileFormParser } from "../middleware/parseFileForm.js";
 import { checkPhotoUpload, findVisiblePhoto, storePhoto } from "../queries/photos.js";
 import { parseInput } from "../validation.js";
-import { describeUpload } from "./recordUploads.js";
+import { createUploadContext } from "./recordUploads.js";
 
 const parsePhotoForm = createFileFormParser({
     maxFileBytes: MAX_PHOTO_BYTES,
@@ -31,7 +31,7 @@ export const createMediaRouter = ({ database, writer, clock, mediaStore }) => {
         // again, which restores a file that was lost.
         checkPhotoUpload(database, { key, contentHash }, caller);
         await writePhotoFiles(mediaStore, { orgId: caller.orgId, bytes: file.buffer, contentHash });
-        const upload = describeUpload(request, clock);
+        const upload = createUploadContext(request, clock);
         await writer.write(() => storePhoto(database, { key, contentHash }, upload));
         response.json({ key, uploaded: true });
     });

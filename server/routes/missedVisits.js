@@ -11,13 +11,13 @@ import {
 import { getVisitSortKey } from "../queries/visitFilters.js";
 import { parseInput, parsePathId } from "../validation.js";
 import { visitFilterSchema, visitSortKeySchema } from "./recordFilters.js";
-import { describeUpload, sendStoredRecord } from "./recordUploads.js";
+import { createUploadContext, sendStoredRecord } from "./recordUploads.js";
 
 export const createMissedVisitsRouter = ({ database, writer, clock }) => {
     const router = Router();
 
     router.post("/missed-visits", async (request, response) => {
-        const upload = describeUpload(request, clock);
+        const upload = createUploadContext(request, clock);
         const visit = parseInput(missedVisitSchema, request.body);
         const { created } = await writer.write(() => storeMissedVisit(database, visit, upload));
         const item = findMissedVisitItem(database, request.caller, visit.id);

@@ -2,7 +2,7 @@ import { isClockSkewed } from "../../rules/flags.js";
 import { getClientTime } from "../clientTime.js";
 
 /** Returns the `upload` argument of the queries that store a record. */
-export const describeUpload = (request, clock) => {
+export const createUploadContext = (request, clock) => {
     const receivedAt = clock.getNow();
     const clientTime = getClientTime(request);
     return {

@@ -36,7 +36,7 @@ const filterSchema = z.object({
 const clientIdSchema = z.object({ newId: idField.optional() });
 const patchSchema = z.looseObject({});
 
-const getChange = (request, clock) => ({
+const getWriteContext = (request, clock) => ({
     orgPk: request.caller.orgPk,
     date: getCallerDate(request, clock),
 });
@@ -64,16 +64,16 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
         const values = parseInput(schema, request.body);
         const { newId: id = randomUUID() } = parseInput(clientIdSchema, request.body);
         const findRecord = () => findTerritoryItem(database, resource, request.caller, id);
-        const change = getChange(request, clock);
+        const writeContext = getWriteContext(request, clock);
         const { status, item } = await writer.write(() => {
             // A client that lost the response sends its id again, perhaps with edited values.
             const storedRecord = findRecord();
             if (storedRecord) {
-                updateTerritoryItem(database, resource, change, storedRecord.pk, values);
+                updateTerritoryItem(database, resource, writeContext, storedRecord.pk, values);
             } else if (isTerritoryIdUsed(database, resource, id)) {
                 throw createFieldError("newId", `This ${noun} no longer exists. Add it again.`);
             } else {
-                insertTerritoryItem(database, resource, change, { ...values, id });
+                insertTerritoryItem(database, resource, writeContext, { ...values, id });
             }
             return { status: storedRecord ? 200 : 201, item: findRecord().item };
         });
@@ -89,7 +89,7 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
         const updatedItem = await writer.write(() => {
             const { pk, item } = getRequestedRecord(request);
             const values = parseInput(schema, { ...item, ...patch });
-            updateTerritoryItem(database, resource, getChange(request, clock), pk, values);
+            updateTerritoryItem(database, resource, getWriteContext(request, clock), pk, values);
             return getRequestedRecord(request).item;
         });
         response.json(updatedItem);
@@ -98,7 +98,7 @@ const addResourceRoutes = (router, resource, { database, writer, clock }) => {
     router.delete(`/${resource}/:id`, requireSupervisor, async (request, response) => {
         await writer.write(() => {
             const { pk } = getRequestedRecord(request);
-            deleteTerritoryItem(database, resource, getChange(request, clock), pk);
+            deleteTerritoryItem(database, resource, getWriteContext(request, clock), pk);
         });
         response.status(204).end();
     });
@@ -127,11 +127,11 @@ const addBulkOutletRoutes = (router, { database, writer, clock }) => {
 
     router.post("/outlets/assign", requireSupervisor, async (request, response) => {
         const { outletIds, userId } = parseInput(outletAssignmentSchema, request.body);
-        const change = getChange(request, clock);
+        const writeContext = getWriteContext(request, clock);
         const updated = await writer.write(() => {
-            const userPk = userId === null ? null : getAssigneePk(change.orgPk, userId);
-            const outletPks = getOutletPks(change.orgPk, outletIds);
-            assignOutlets(database, change, outletPks, userPk);
+            const userPk = userId === null ? null : getAssigneePk(writeContext.orgPk, userId);
+            const outletPks = getOutletPks(writeContext.orgPk, outletIds);
+            assignOutlets(database, writeContext, outletPks, userPk);
             return outletPks.length;
         });
         response.json({ updated });
@@ -139,10 +139,10 @@ const addBulkOutletRoutes = (router, { database, writer, clock }) => {
 
     router.post("/outlets/schedule", requireSupervisor, async (request, response) => {
         const { outletIds, visitWeekdays } = parseInput(outletScheduleSchema, request.body);
-        const change = getChange(request, clock);
+        const writeContext = getWriteContext(request, clock);
         const updated = await writer.write(() => {
-            const outletPks = getOutletPks(change.orgPk, outletIds);
-            scheduleOutlets(database, change, outletPks, visitWeekdays);
+            const outletPks = getOutletPks(writeContext.orgPk, outletIds);
+            scheduleOutlets(database, writeContext, outletPks, visitWeekdays);
             return outletPks.length;
         });
         response.json({ updated });

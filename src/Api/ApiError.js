@@ -1,7 +1,7 @@
 const OFFLINE_MESSAGES = {
     offline: "No connection. Check your signal and try again.",
     timeout: "The server took too long to answer. Check your signal and try again.",
-    foreignReply:
+    unexpectedResponse:
         "Something other than the Shelftrail server answered. Check the server address, or sign in to this Wi-Fi.",
 };
 

@@ -31,17 +31,17 @@ const encodeBody = body => {
 
 const parseBody = response => {
     if (!response.getHeader(API_MARKER_HEADER)) {
-        throw new ApiError({ code: "foreignReply" });
+        throw new ApiError({ code: "unexpectedResponse" });
     }
     try {
         return BODYLESS_STATUSES.includes(response.status) ? null : JSON.parse(response.text);
     } catch (cause) {
-        throw new ApiError({ code: "foreignReply", cause });
+        throw new ApiError({ code: "unexpectedResponse", cause });
     }
 };
 
 /**
- * Returns the HTTP layer for `serverUrl`, which knows nothing of sessions. `onReachable` receives
+ * Returns the HTTP layer for `serverUrl` without authentication. `onReachable` receives
  * the server's time with every API response, and `onUnreachable` is called when none arrives.
  */
 export const createConnection = ({ serverUrl, transport, clock, onReachable, onUnreachable }) => {

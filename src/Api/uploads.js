@@ -13,7 +13,7 @@ const RECORD_SENDERS = {
 export const uploadRecord = async (api, record) => {
     const row = await RECORD_SENDERS[record.type](api, record);
     if (row?.id !== record.id) {
-        throw new ApiError({ code: "foreignReply" });
+        throw new ApiError({ code: "unexpectedResponse" });
     }
     return row;
 };
@@ -25,6 +25,6 @@ export const uploadPhoto = async (api, key, filePart) => {
     form.append("file", filePart);
     const receipt = await api.post("/media", form);
     if (receipt?.key !== key || receipt.uploaded !== true) {
-        throw new ApiError({ code: "foreignReply" });
+        throw new ApiError({ code: "unexpectedResponse" });
     }
 };

@@ -48,7 +48,7 @@ test("acceptance 10: filtering to April shows only April days, with times and th
     await phone.saveScreenshot("attendance-history");
 });
 
-test("field case 14: a check-in at 00:30 on 1 April at +06:00 reads the same from UTC-8", async t => {
+test("a check-in at 00:30 on 1 April at +06:00 reads the same from UTC-8", async t => {
     const { server, supervisor, rep } = await startEstablishedTeam(t);
     await uploadClosedDay(rep, "2027-04-01", "00:30", "08:30");
 
@@ -110,7 +110,7 @@ test("a missing day is added once, although the first reply is lost", async t =>
     await phone.fillField("End time", "16.15");
     await phone.fillField("Reason", "Phone was in repair");
     const removeFault = server.addFault({
-        type: "loseReply",
+        type: "dropResponse",
         path: "/attendance/corrections",
         method: "POST",
     });

@@ -56,7 +56,7 @@ test("location allowed in Settings is used on return to the app", async t => {
     await phone.waitForText(COORDINATES);
 });
 
-test("field case 4: double taps on Start Day and End Day store one capture each", async t => {
+test("double taps on Start Day and End Day store one capture each", async t => {
     const { openRepPhone, waitForItem, supervisor } = await createRepScenario(t);
     const phone = await openRepPhone();
     await tapTwice(phone, "Start Day");
@@ -73,7 +73,7 @@ test("field case 4: double taps on Start Day and End Day store one capture each"
     assert.deepEqual(day.conflicts, []);
 });
 
-test("field case 10: a damaged photo is not kept and asks for a retake", async t => {
+test("a damaged photo is not kept and asks for a retake", async t => {
     const { openRepPhone } = await createRepScenario(t);
     const phone = await openRepPhone({ isPhotoDamaged: true });
     await phone.tap("Start Day");
@@ -88,7 +88,7 @@ test("field case 10: a damaged photo is not kept and asks for a retake", async t
     assert.equal((await phone.listPhotos()).length, 1);
 });
 
-test("field case 13: a wrong clock is reported, and the day is kept and flagged", async t => {
+test("a wrong clock is reported, and the day is kept and flagged", async t => {
     const { openRepPhone, waitForItem } = await createRepScenario(t);
     const phone = await openRepPhone({ now: `${TEST_DATE}T06:00:00+06:00` });
     await phone.waitForText("This phone's clock is wrong");
@@ -97,7 +97,7 @@ test("field case 13: a wrong clock is reported, and the day is kept and flagged"
     assert.ok((await waitForItem("/attendance")).flags.includes("clockSkew"));
 });
 
-test("field case 16: a day left open past midnight closes, and a new one starts", async t => {
+test("a day left open past midnight closes, and a new one starts", async t => {
     const nextMorning = "2027-04-15T08:00:00+06:00";
     const { server, openRepPhone, waitForItem } = await createRepScenario(t, { hasOpenDay: true });
     const phone = await openRepPhone();
@@ -113,7 +113,7 @@ test("field case 16: a day left open past midnight closes, and a new one starts"
     assert.equal(yesterday.minutesWorked, null);
 });
 
-test("field case 19: a 900 m position times out with a reason and a retry", async t => {
+test("a 900 m position times out with a reason and a retry", async t => {
     const { openRepPhone } = await createRepScenario(t);
     const phone = await openRepPhone({ accuracy: 900, fakeTimers: true });
     await phone.tap("Start Day");

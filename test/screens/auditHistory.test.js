@@ -107,7 +107,7 @@ test("the detail names the photo that has not reached the server", async t => {
     await phone.assertAccessible();
 });
 
-test("a supervisor adopts an audit's fix as the outlet's pin", async t => {
+test("a supervisor sets the outlet's position from an audit's fix", async t => {
     const scenario = await createAuditScenario(t);
     await storePastAudit(scenario, "2027-04-01", { lat: 23.79, lng: 90.42 });
     const phone = await openHistory(t, scenario);

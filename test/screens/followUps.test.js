@@ -10,7 +10,7 @@ const createFollowUpScenario = async t => {
     return scenario;
 };
 
-test("an overdue follow-up ticked on the Dashboard without signal is sent later", async t => {
+test("an overdue follow-up completed on the Dashboard without signal is sent later", async t => {
     const { openRepPhone, waitForItem } = await createFollowUpScenario(t);
     const phone = await openRepPhone();
     await phone.waitForText("2 days overdue");
@@ -23,7 +23,7 @@ test("an overdue follow-up ticked on the Dashboard without signal is sent later"
     assert.equal((await waitForItem("/followups?done=true")).task, TASK);
 });
 
-test("Undo reopens a follow-up that was ticked off", async t => {
+test("Undo reopens a follow-up that was completed", async t => {
     const { openRepPhone, waitForItem } = await createFollowUpScenario(t);
     const phone = await openRepPhone();
     await phone.tap("Follow-ups");

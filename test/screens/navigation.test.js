@@ -42,7 +42,7 @@ test("a relaunch after signing out opens Sign in", async t => {
     assert.equal(await phone.getByLabel("Password").inputValue(), "");
 });
 
-test("a screen that fails to render offers a way back", async t => {
+test("a render error shows the error boundary with a back action", async t => {
     const server = await startScreenServer(t);
     const supervisor = await server.createOrganisation();
     await createItem(supervisor, "campaigns");

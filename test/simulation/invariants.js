@@ -43,19 +43,19 @@ const assertPhotoFilesKept = ({ phone, lostPhotoKeys }, photoKeys) => {
     }
 };
 
-const assertPhotoDelivered = async (world, upload, key) => {
-    const response = await world.supervisor.get(`/media/${key}`);
+const assertPhotoDelivered = async (environment, upload, key) => {
+    const response = await environment.supervisor.get(`/media/${key}`);
     if (response.status === 200) {
         assert.deepEqual(
             response.body,
-            world.photoBytes.get(key),
+            environment.photoBytes.get(key),
             "changed: the server has other photo bytes",
         );
         return;
     }
     const photo = upload?.photos.find(candidate => candidate.key === key);
     if (upload?.state === "failed" && photo?.state === "queued") {
-        assertPhotoFilesKept(world, [key]);
+        assertPhotoFilesKept(environment, [key]);
         return;
     }
     assert.ok(
@@ -63,12 +63,12 @@ const assertPhotoDelivered = async (world, upload, key) => {
         "lost: a photo is neither on the server nor failed with a reason",
     );
     assert.ok(
-        world.lostPhotoKeys.has(key) || photo.error.code === "simulated",
+        environment.lostPhotoKeys.has(key) || photo.error.code === "simulated",
         `lost: a photo failed without cause (${photo.error.code})`,
     );
 };
 
-const assertFailureJustified = (world, entry, upload) => {
+const assertFailureJustified = (environment, entry, upload) => {
     assert.ok(upload, `lost: a ${entry.type} is neither on the server nor among the uploads`);
     const version = entry.possible.find(({ value }) => Object.values(upload.body).includes(value));
     assert.ok(version, `lost: the phone holds an outdated ${entry.type}`);
@@ -76,32 +76,32 @@ const assertFailureJustified = (world, entry, upload) => {
         .filter(photo => photo.state === "uploaded")
         .map(photo => photo.key);
     assertPhotoFilesKept(
-        world,
+        environment,
         version.photoKeys.filter(key => !uploadedKeys.includes(key)),
     );
     if (upload.state === "failed") {
         const uploadId = upload.type === "followUp" ? upload.key : upload.id;
         assert.ok(upload.error.message, "stuck: a failed record has no reason");
         assert.ok(
-            world.network.rejectedIds.has(uploadId) &&
+            environment.network.rejectedIds.has(uploadId) &&
                 ["simulated", "conflict"].includes(upload.error.code),
             `stuck: a valid ${entry.type} failed (${upload.error.message})`,
         );
     }
 };
 
-const assertCaptureDelivered = async (world, entry) => {
+const assertCaptureDelivered = async (environment, entry) => {
     const { recordType, path, readValues } = ENTRY_TYPES[entry.type];
-    const upload = findUpload(world, recordType, entry.id);
-    const { status, body } = await world.supervisor.get(`${path}/${entry.id}`);
+    const upload = findUpload(environment, recordType, entry.id);
+    const { status, body } = await environment.supervisor.get(`${path}/${entry.id}`);
     const serverValues = status === 200 ? readValues(body) : [];
     const version = entry.possible.find(({ value }) => serverValues.includes(value));
     if (!version) {
-        world.countEvent("capturesFailed");
-        assertFailureJustified(world, entry, upload);
+        environment.countEvent("capturesFailed");
+        assertFailureJustified(environment, entry, upload);
         return;
     }
-    world.countEvent("capturesDelivered");
+    environment.countEvent("capturesDelivered");
     assert.equal(
         body.userId,
         entry.userId,
@@ -109,13 +109,13 @@ const assertCaptureDelivered = async (world, entry) => {
     );
     assert.equal(new Set(serverValues).size, serverValues.length, `doubled: a ${entry.type}`);
     for (const key of version.photoKeys) {
-        world.countEvent("photosChecked");
-        await assertPhotoDelivered(world, upload, key);
+        environment.countEvent("photosChecked");
+        await assertPhotoDelivered(environment, upload, key);
     }
 };
 
-const assertDraftKept = async (world, entry) => {
-    const { phone, supervisor } = world;
+const assertDraftKept = async (environment, entry) => {
+    const { phone, supervisor } = environment;
     const record = [...phone.getDrafts(), ...phone.getRecords()].find(
         ({ id, draft }) => id === entry.id && draft,
     );
@@ -125,7 +125,7 @@ const assertDraftKept = async (world, entry) => {
     const version = entry.possible.find(candidate => candidate.value === value);
     assert.ok(version, "lost: a saved draft is neither on the phone nor submitted");
     if (record) {
-        assertPhotoFilesKept(world, version.photoKeys);
+        assertPhotoFilesKept(environment, version.photoKeys);
     }
 };
 
@@ -168,15 +168,15 @@ export const assertQueueDrained = ({ phone }) => {
 };
 
 /** Holds once the signed-in user's queue has run to its end over a healthy network. */
-export const assertCapturesAccountedFor = async world => {
-    const { phone, ledger } = world;
+export const assertCapturesAccountedFor = async environment => {
+    const { phone, ledger } = environment;
     const userId = phone.getSession().user.id;
     assert.deepEqual(ledger.unexpectedErrors, []);
-    assertQueueDrained(world);
+    assertQueueDrained(environment);
     for (const entry of ledger.listConfirmedEntries(userId)) {
         await (entry.type === "draft"
-            ? assertDraftKept(world, entry)
-            : assertCaptureDelivered(world, entry));
+            ? assertDraftKept(environment, entry)
+            : assertCaptureDelivered(environment, entry));
     }
-    await assertNoExtraVisits(world, userId);
+    await assertNoExtraVisits(environment, userId);
 };

@@ -15,7 +15,7 @@ import { createFaultyNetwork } from "./network.js";
 import { seedOrganisation } from "./organisation.js";
 import { createScheduler } from "./scheduler.js";
 import { USER_ACTIONS } from "./userActions.js";
-import { killApp, WORLD_EVENTS } from "./worldEvents.js";
+import { killApp, ENVIRONMENT_EVENTS } from "./environmentEvents.js";
 
 // Local time, so that a schedule crosses midnight at the same step in every time zone.
 const START_TIME = new Date(2027, 3, 14, 9);
@@ -33,7 +33,7 @@ const STEP_WEIGHTS = {
 
 const stepArbitrary = fc.record({
     name: fc.oneof(
-        ...Object.keys({ ...USER_ACTIONS, ...WORLD_EVENTS }).map(name => ({
+        ...Object.keys({ ...USER_ACTIONS, ...ENVIRONMENT_EVENTS }).map(name => ({
             arbitrary: fc.constant(name),
             weight: STEP_WEIGHTS[name] ?? 1,
         })),
@@ -47,7 +47,7 @@ const scheduleArbitrary = fc.record({
     steps: fc.noBias(fc.array(stepArbitrary, { maxLength: 32, size: "max" })),
 });
 
-const createWorld = async ({ server, seed, createManager, countEvent }) => {
+const createEnvironment = async ({ server, seed, createManager, countEvent }) => {
     server.clock.setNow(START_TIME);
     const random = createRandom(seed);
     const scheduler = createScheduler(random);
@@ -83,68 +83,70 @@ const drainOperations = async ({ scheduler }) =>
 const startSignIn = ({ phone, server }, { email, password }) =>
     phone.getActions().signIn({ serverUrl: server.url, email, password });
 
-const completeSignIn = (world, rep) =>
-    Promise.all([startSignIn(world, rep), drainOperations(world)]);
+const completeSignIn = (environment, rep) =>
+    Promise.all([startSignIn(environment, rep), drainOperations(environment)]);
 
-const startUserAction = (world, action) => {
-    if (world.phone.getSession().status === "signedOut") {
-        return startSignIn(world, world.reps[0]).catch(() => world.countEvent("signInFailed"));
+const startUserAction = (environment, action) => {
+    if (environment.phone.getSession().status === "signedOut") {
+        return startSignIn(environment, environment.reps[0]).catch(() =>
+            environment.countEvent("signInFailed"),
+        );
     }
-    if (world.isSignOutDue) {
-        world.isSignOutDue = false;
-        return world.phone.getActions().signOut();
+    if (environment.isSignOutDue) {
+        environment.isSignOutDue = false;
+        return environment.phone.getActions().signOut();
     }
-    return action(world);
+    return action(environment);
 };
 
 /** A user acts only once the app has opened and has answered their previous action. */
-const runUserAction = async (world, action) => {
-    while (world.isUserWaiting || world.phone.getSession().status === "restoring") {
-        const isIdle = await world.scheduler.runOperations(1);
-        assert.ok(!(isIdle && world.isUserWaiting), "stuck: an action never finished");
+const runUserAction = async (environment, action) => {
+    while (environment.isUserWaiting || environment.phone.getSession().status === "restoring") {
+        const isIdle = await environment.scheduler.runOperations(1);
+        assert.ok(!(isIdle && environment.isUserWaiting), "stuck: an action never finished");
     }
-    world.isUserWaiting = true;
-    Promise.resolve(startUserAction(world, action)).then(() => {
-        world.isUserWaiting = false;
+    environment.isUserWaiting = true;
+    Promise.resolve(startUserAction(environment, action)).then(() => {
+        environment.isUserWaiting = false;
     });
 };
 
-const runSchedule = async (world, { faultRate, steps }) => {
-    const { phone, network } = world;
+const runSchedule = async (environment, { faultRate, steps }) => {
+    const { phone, network } = environment;
     phone.startApp();
-    await completeSignIn(world, world.reps[0]);
+    await completeSignIn(environment, environment.reps[0]);
     network.faultRate = faultRate;
     for (const { name, operationCount } of steps) {
-        world.countEvent(name);
+        environment.countEvent(name);
         await (name in USER_ACTIONS
-            ? runUserAction(world, USER_ACTIONS[name])
-            : WORLD_EVENTS[name](world));
-        await world.scheduler.runOperations(operationCount);
-        assertUsersIsolated(world);
+            ? runUserAction(environment, USER_ACTIONS[name])
+            : ENVIRONMENT_EVENTS[name](environment));
+        await environment.scheduler.runOperations(operationCount);
+        assertUsersIsolated(environment);
     }
 };
 
-const verifyAfterRecovery = async world => {
-    const { phone, network } = world;
+const verifyAfterRecovery = async environment => {
+    const { phone, network } = environment;
     Object.assign(network, { faultRate: 0, isOnline: true });
     phone.hardware.isStorageFull = false;
     // The backoff timers alone must empty the queue, with no help from the user or a relaunch.
-    await drainOperations(world);
+    await drainOperations(environment);
     phone.fireTimers(getRetryDelayMs(Infinity));
-    await drainOperations(world);
-    assertQueueDrained(world);
+    await drainOperations(environment);
+    assertQueueDrained(environment);
 
-    killApp(world);
-    await drainOperations(world);
-    for (const rep of world.reps.filter(
-        ({ id }) => world.ledger.listConfirmedEntries(id).length > 0,
+    killApp(environment);
+    await drainOperations(environment);
+    for (const rep of environment.reps.filter(
+        ({ id }) => environment.ledger.listConfirmedEntries(id).length > 0,
     )) {
         if (phone.getSession().user?.id !== rep.id) {
-            await completeSignIn(world, rep);
+            await completeSignIn(environment, rep);
         }
         await network.deliverDelayedRequests();
-        assertUsersIsolated(world);
-        await assertCapturesAccountedFor(world);
+        assertUsersIsolated(environment);
+        await assertCapturesAccountedFor(environment);
     }
 };
 
@@ -169,9 +171,14 @@ export const runSimulation = async ({ scheduleCount, createManager, ...options }
     };
     const property = fc.asyncProperty(scheduleArbitrary, async schedule => {
         server.logLines.length = 0;
-        const world = await createWorld({ server, seed: schedule.seed, createManager, countEvent });
-        await runSchedule(world, schedule);
-        await verifyAfterRecovery(world);
+        const environment = await createEnvironment({
+            server,
+            seed: schedule.seed,
+            createManager,
+            countEvent,
+        });
+        await runSchedule(environment, schedule);
+        await verifyAfterRecovery(environment);
     });
     try {
         await fc.assert(property, { numRuns: scheduleCount, ...options });

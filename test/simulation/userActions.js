@@ -33,39 +33,43 @@ const getDay = ({ phone }) => phone.getWorkspace().getDay(getPhoneDate(phone));
 const trackCapture = ({ ledger, phone }, { type, id, ...version }, save) =>
     ledger.trackCapture({ type, id, userId: phone.getSession().user.id, version }, save);
 
-const recordAttendance = (world, type, capture) => {
-    const id = getPhoneDayId(world.phone);
-    const photoKey = takePhoto(world, "attendance", id);
-    return trackCapture(world, { type, id, value: photoKey, photoKeys: [photoKey] }, () =>
-        capture(world.phone, photoKey),
+const recordAttendance = (environment, type, capture) => {
+    const id = getPhoneDayId(environment.phone);
+    const photoKey = takePhoto(environment, "attendance", id);
+    return trackCapture(environment, { type, id, value: photoKey, photoKeys: [photoKey] }, () =>
+        capture(environment.phone, photoKey),
     );
 };
 
 /** Returns an action that starts the day when there is none, and runs `action` while it is open. */
-const requireOpenDay = action => world => {
-    const day = getDay(world);
+const requireOpenDay = action => environment => {
+    const day = getDay(environment);
     if (!day) {
-        return recordAttendance(world, "checkIn", captureCheckIn);
+        return recordAttendance(environment, "checkIn", captureCheckIn);
     }
-    return isDayOpen(day, new Date(world.phone.hardware.nowMs)) ? action(world) : null;
+    return isDayOpen(day, new Date(environment.phone.hardware.nowMs)) ? action(environment) : null;
 };
 
 const pickOutlet = ({ phone, reps, random }) =>
     random.pickItem(reps.find(rep => rep.id === phone.getSession().user.id).outlets);
 
 /** Returns a stored draft or failed audit half of the time, otherwise a new draft. */
-const openDraft = world => {
-    const { phone, random } = world;
+const openDraft = environment => {
+    const { phone, random } = environment;
     const editableAudits = [...phone.getDrafts(), ...phone.getRecords()].flatMap(
         ({ id }) => getAuditActions(phone).findEditableAudit({ auditId: id }) ?? [],
     );
     const isResumed = editableAudits.length > 0 && random.nextBoolean(0.5);
-    return isResumed ? random.pickItem(editableAudits) : createDraft(phone, pickOutlet(world));
+    return isResumed
+        ? random.pickItem(editableAudits)
+        : createDraft(phone, pickOutlet(environment));
 };
 
-const editDraft = world => {
-    const draft = openDraft(world);
-    const addedKeys = world.random.nextBoolean(0.5) ? [takePhoto(world, "audit", draft.id)] : [];
+const editDraft = environment => {
+    const draft = openDraft(environment);
+    const addedKeys = environment.random.nextBoolean(0.5)
+        ? [takePhoto(environment, "audit", draft.id)]
+        : [];
     return {
         draft,
         id: draft.id,
@@ -74,34 +78,34 @@ const editDraft = world => {
     };
 };
 
-const saveDraft = world => {
-    const { draft, id, value, photoKeys } = editDraft(world);
-    return trackCapture(world, { type: "draft", id, value, photoKeys }, () =>
-        getAuditActions(world.phone).saveDraft(draft, { form: { value }, photoKeys }),
+const saveDraft = environment => {
+    const { draft, id, value, photoKeys } = editDraft(environment);
+    return trackCapture(environment, { type: "draft", id, value, photoKeys }, () =>
+        getAuditActions(environment.phone).saveDraft(draft, { form: { value }, photoKeys }),
     );
 };
 
-const submitAudit = world => {
-    const { draft, id, value, photoKeys } = editDraft(world);
-    const stock = world.products.map(product => ({ productId: product.id, shelfQty: 3 }));
+const submitAudit = environment => {
+    const { draft, id, value, photoKeys } = editDraft(environment);
+    const stock = environment.products.map(product => ({ productId: product.id, shelfQty: 3 }));
     const fields = { form: { value }, comment: value, photoKeys, stock, followUp: FOLLOW_UP };
-    const submission = submitDraft(world.phone, draft, fields);
-    trackCapture(world, { type: "draft", id, value, photoKeys }, () => submission);
-    return trackCapture(world, { type: "audit", id, value, photoKeys }, () => submission);
+    const submission = submitDraft(environment.phone, draft, fields);
+    trackCapture(environment, { type: "draft", id, value, photoKeys }, () => submission);
+    return trackCapture(environment, { type: "audit", id, value, photoKeys }, () => submission);
 };
 
-const submitMissedVisit = world => {
+const submitMissedVisit = environment => {
     const id = randomUUID();
-    const photoKey = takePhoto(world, "visit", id);
+    const photoKey = takePhoto(environment, "visit", id);
     return trackCapture(
-        world,
+        environment,
         { type: "missedVisit", id, value: photoKey, photoKeys: [photoKey] },
-        () => captureMissedVisit(world.phone, pickOutlet(world), { id, photoKey }),
+        () => captureMissedVisit(environment.phone, pickOutlet(environment), { id, photoKey }),
     );
 };
 
-const toggleFollowUp = world => {
-    const { phone, random } = world;
+const toggleFollowUp = environment => {
+    const { phone, random } = environment;
     const ownFollowUps = listFollowUps(phone).filter(
         ({ userId }) => userId === phone.getSession().user.id,
     );
@@ -110,8 +114,10 @@ const toggleFollowUp = world => {
     }
     const followUp = random.pickItem(ownFollowUps);
     const value = !followUp.done;
-    return trackCapture(world, { type: "followUp", id: followUp.id, value, photoKeys: [] }, () =>
-        phone.getWorkspace().visits.setFollowUpDone(followUp, value),
+    return trackCapture(
+        environment,
+        { type: "followUp", id: followUp.id, value, photoKeys: [] },
+        () => phone.getWorkspace().visits.setFollowUpDone(followUp, value),
     );
 };
 
@@ -127,7 +133,9 @@ export const USER_ACTIONS = {
     saveDraft: requireOpenDay(saveDraft),
     submitAudit: requireOpenDay(submitAudit),
     submitMissedVisit: requireOpenDay(submitMissedVisit),
-    endDay: requireOpenDay(world => recordAttendance(world, "checkOut", captureCheckOut)),
+    endDay: requireOpenDay(environment =>
+        recordAttendance(environment, "checkOut", captureCheckOut),
+    ),
     toggleFollowUp,
     retryFailedUploads,
     bringToForeground: ({ phone }) => {

@@ -78,7 +78,7 @@ export const createHeadlessPhone = ({
         } while (appProcess.pendingCalls.size > 0);
     };
 
-    const withIdleWait =
+    const wrapWithIdleWait =
         action =>
         async (...parameters) => {
             await action(...parameters);
@@ -104,14 +104,14 @@ export const createHeadlessPhone = ({
         listUploads: () =>
             listUploadItems(getRecordState().records, getWorkspace().queue.store.getState()),
         countRequests: request => requests.filter(sentRequest => sentRequest === request).length,
-        relaunch: withIdleWait(startApp),
-        advanceTimers: withIdleWait(fireTimers),
-        refreshAll: withIdleWait(() => manager.refreshAll()),
-        signIn: withIdleWait(({ email, password }) =>
+        relaunch: wrapWithIdleWait(startApp),
+        advanceTimers: wrapWithIdleWait(fireTimers),
+        refreshAll: wrapWithIdleWait(() => manager.refreshAll()),
+        signIn: wrapWithIdleWait(({ email, password }) =>
             manager.actions.signIn({ serverUrl, email, password }),
         ),
-        signOut: withIdleWait(() => manager.actions.signOut()),
-        setOnline: withIdleWait(value => {
+        signOut: wrapWithIdleWait(() => manager.actions.signOut()),
+        setOnline: wrapWithIdleWait(value => {
             isOnline = value;
             hardware.networkListeners.forEach(listener => listener(value));
         }),

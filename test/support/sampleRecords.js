@@ -43,21 +43,21 @@ export const buildSampleCorrection = ({ user, day }) => ({
 });
 
 const createLabelledItems = async (supervisor, user, label) => {
-    const create = (resource, fields) =>
+    const createLabelledItem = (resource, fields) =>
         createItem(supervisor, resource, { name: `${label} ${resource}`, ...fields });
-    const distributor = await create("distributors");
+    const distributor = await createLabelledItem("distributors");
     return {
         distributors: distributor,
-        srs: await create("srs", { distributorId: distributor.id }),
-        outlets: await create("outlets", {
+        srs: await createLabelledItem("srs", { distributorId: distributor.id }),
+        outlets: await createLabelledItem("outlets", {
             code: `${label}-1`,
             distributorId: distributor.id,
             assignedUserId: user.id,
             visitWeekdays: [3],
         }),
-        products: await create("products"),
-        campaigns: await create("campaigns"),
-        competitors: await create("competitors"),
+        products: await createLabelledItem("products"),
+        campaigns: await createLabelledItem("campaigns"),
+        competitors: await createLabelledItem("competitors"),
     };
 };
 

@@ -30,7 +30,7 @@ const FAULT_HANDLERS = {
             message: "The server refused this record.",
             ...fault,
         }),
-    loseReply: (_fault, { request, response, next }) => {
+    dropResponse: (_fault, { request, response, next }) => {
         response.write = () => true;
         response.end = () => request.socket.destroy();
         next();

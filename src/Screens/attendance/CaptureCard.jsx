@@ -2,7 +2,7 @@ import { AppText, Card, Column, Row } from "../../Components/index.js";
 import MarkerSymbol from "../../Components/map/MarkerSymbol.jsx";
 import PhotoThumbnail from "../../Components/photo/PhotoThumbnail.jsx";
 import { CAPTURE_MARKER_KINDS } from "./dayRoute.js";
-import { CAPTURE_LABELS, describePlace, describeTime } from "./dayText.js";
+import { CAPTURE_LABELS, describeLocation, describeTime } from "./dayText.js";
 
 const PHOTO_SIZE = 96;
 
@@ -21,7 +21,7 @@ const CaptureCard = ({ capture, isConflict }) => {
                             variant="bodyStrong"
                         >{`${label} ${describeTime(capture.at)}`}</AppText>
                     </Row>
-                    <AppText selectable>{describePlace(capture)}</AppText>
+                    <AppText selectable>{describeLocation(capture)}</AppText>
                     {Number.isFinite(capture.accuracy) && (
                         <AppText variant="caption" color="textSecondary">
                             {`Accurate to ${Math.round(capture.accuracy)} m`}

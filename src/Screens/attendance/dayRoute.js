@@ -1,5 +1,5 @@
 import { hasPosition } from "../../../rules/geo.js";
-import { CAPTURE_LABELS, describePlace, describeTime, getCapture } from "./dayText.js";
+import { CAPTURE_LABELS, describeLocation, describeTime, getCapture } from "./dayText.js";
 
 export const CAPTURE_MARKER_KINDS = { checkIn: "start", checkOut: "end" };
 
@@ -24,7 +24,7 @@ const createCaptureMarker = (day, type) => {
             kind: CAPTURE_MARKER_KINDS[type],
             lat: capture.lat,
             lng: capture.lng,
-            label: `${CAPTURE_LABELS[type]} ${describeTime(capture.at)}, ${describePlace(capture)}`,
+            label: `${CAPTURE_LABELS[type]} ${describeTime(capture.at)}, ${describeLocation(capture)}`,
         }
     );
 };

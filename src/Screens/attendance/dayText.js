@@ -9,7 +9,7 @@ export const describeTime = timestamp => (timestamp ? getCaptureTime(timestamp) 
 export const describeHours = minuteCount =>
     minuteCount === null ? "—" : describeDuration(minuteCount);
 
-export const describePlace = capture => capture.address ?? describeCoordinates(capture);
+export const describeLocation = capture => capture.address ?? describeCoordinates(capture);
 
 /** Returns the check-in or check-out of `day` with unprefixed field names, or null. */
 export const getCapture = (day, type) =>

@@ -13,22 +13,22 @@ const DueFollowUps = () => {
     const isFocused = useIsFocused();
     const today = useToday();
     const { items, setFollowUpDone } = useFollowUps();
-    // A row ticked here stays, with its Undo button, until the user leaves the Dashboard.
-    const [tickedIds, setTickedIds] = useState([]);
+    // A row completed here stays, with its Undo button, until the user leaves the Dashboard.
+    const [completedIds, setCompletedIds] = useState([]);
 
     useEffect(() => {
         if (!isFocused) {
-            setTickedIds(ids => (ids.length > 0 ? [] : ids));
+            setCompletedIds(ids => (ids.length > 0 ? [] : ids));
         }
     }, [isFocused]);
 
     const handleSetDone = (followUp, done) => {
-        setTickedIds(ids => [...ids, followUp.id]);
+        setCompletedIds(ids => [...ids, followUp.id]);
         return setFollowUpDone(followUp, done);
     };
 
     const followUps = items
-        .filter(followUp => isFollowUpDue(followUp, today) || tickedIds.includes(followUp.id))
+        .filter(followUp => isFollowUpDue(followUp, today) || completedIds.includes(followUp.id))
         .slice(0, MAX_ROW_COUNT);
 
     if (followUps.length === 0) {

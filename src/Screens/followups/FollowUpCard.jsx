@@ -23,7 +23,7 @@ const getDueState = ({ done, dueDate }, today) => {
         : { label: `Due ${describeDate(dueDate)}`, tone: "brand" };
 };
 
-/** A ticked follow-up keeps its position in the list for the day, so it can be undone. */
+/** A completed follow-up keeps its position in the list for the day, so it can be undone. */
 const FollowUpCard = ({ followUp, onSetDone, showOutlet = true }) => {
     const navigation = useNavigation();
     const user = useUser();

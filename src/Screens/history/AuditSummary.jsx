@@ -18,7 +18,7 @@ import {
 } from "../../Components/index.js";
 import VisitMap from "../../Components/map/VisitMap.jsx";
 import { useUser } from "../../stores/session.js";
-import AdoptPinButton from "./AdoptPinButton.jsx";
+import SetOutletPositionButton from "./SetOutletPositionButton.jsx";
 import { AUDIT_STATUS_TONES } from "./auditStatus.js";
 import { listLabelledPhotos } from "./sections/sectionItems.js";
 
@@ -38,7 +38,7 @@ const PositionCard = ({ audit }) => {
                 <ValueRow label="From the outlet" value={describeDistance(audit.distanceM)} />
             )}
             {showsMap && <VisitMap visit={audit} />}
-            {isSupervisor(user) && <AdoptPinButton audit={audit} />}
+            {isSupervisor(user) && <SetOutletPositionButton audit={audit} />}
         </Card>
     );
 };

@@ -4,7 +4,7 @@ import { getDistanceMeters } from "../../../rules/geo.js";
 import { MAX_FIX_ACCURACY_METERS } from "../../../rules/limits.js";
 import { useLocationFix } from "../../Components/location/useLocationFix.js";
 
-const FIRST_FIX_WAIT_MS = 1000;
+const FIRST_FIX_TIMEOUT_MS = 1000;
 
 /**
  * Returns the `origin` that the outlet list is sorted from. So that rows never move during a tap,
@@ -16,13 +16,13 @@ export const useSortOrigin = () => {
     const locationFix = useLocationFix({ enabled: isFocused });
     const { fix, status } = locationFix;
     const [origin, setOrigin] = useState(null);
-    const [hasWaitExpired, setHasWaitExpired] = useState(false);
+    const [hasTimedOut, setHasTimedOut] = useState(false);
     const isLockedRef = useRef(false);
     const isOutdated =
         Boolean(fix) && (!origin || getDistanceMeters(origin, fix) > MAX_FIX_ACCURACY_METERS);
 
     useEffect(() => {
-        const timer = setTimeout(() => setHasWaitExpired(true), FIRST_FIX_WAIT_MS);
+        const timer = setTimeout(() => setHasTimedOut(true), FIRST_FIX_TIMEOUT_MS);
         return () => clearTimeout(timer);
     }, []);
 
@@ -43,7 +43,7 @@ export const useSortOrigin = () => {
         locationFix,
         origin,
         isOutdated,
-        isWaiting: !origin && !hasWaitExpired && status !== "failed",
+        isWaiting: !origin && !hasTimedOut && status !== "failed",
         lockOrder,
         applyFix: () => setOrigin(fix),
     };

@@ -6,7 +6,7 @@ import { describePrice } from "../history/sections/describePrice.js";
 import { createDamageLink, createFindingLink, createStockOutLink } from "./reportLinks.js";
 
 const describeShortDate = date => describeDate(date, "d MMM");
-const describeOffer = ({ brand, product }) => `${brand} ${product}`.trim();
+const describeCompetitorProduct = ({ brand, product }) => `${brand} ${product}`.trim();
 
 /**
  * The lists behind the figures. `describeItem` gives a row's `{title, subtitle, value}`, and
@@ -104,13 +104,13 @@ export const REPORT_LISTS = {
         explanation: "The average of the prices that reps noted, most noted first.",
         emptyTitle: "No competitor prices were noted",
         describeItem: offer => ({
-            title: describeOffer(offer),
+            title: describeCompetitorProduct(offer),
             subtitle: `${describePrice(offer.minPrice)} to ${describePrice(offer.maxPrice)} · ${describeCount(offer.priceCount, "price")}`,
             value: offer.averagePrice.toFixed(2),
         }),
         getLink: (offer, filters) =>
             createFindingLink(
-                describeOffer(offer),
+                describeCompetitorProduct(offer),
                 { ...filters, brand: offer.brand, product: offer.product },
                 "competitorPrice",
             ),

@@ -30,10 +30,10 @@ export const describeProgress = ({ plannedCount, plannedVisitedCount, visitedCou
     return unplannedCount > 0 ? `${plannedText}, and ${unplannedCount} more` : plannedText;
 };
 
-export const describeLastSeen = ({ at, place }) =>
-    joinDetails(`Last seen ${getCaptureTime(at)}`, place);
+export const describeLastSeen = ({ at, locationName }) =>
+    joinDetails(`Last seen ${getCaptureTime(at)}`, locationName);
 
-/** A silent phone may hold unsent work, so a long silence says so. */
+/** Warns of unsent records when `lastContactAt` is 60 minutes old or more. */
 export const describeLastContact = ({ invited, lastContactAt }, now) => {
     if (!lastContactAt) {
         return invited ? "Invited, has not joined yet" : "Phone has not been in contact yet";

@@ -43,7 +43,7 @@ export const createUploadQueue = ({ api, recordStore, photos, clock, startTimer,
             await task.run({ api, recordStore, photos });
             hasSettledTask = true;
         } catch (error) {
-            // Signal that came back during the request must not be answered with a backoff.
+            // A `sendNow` call during the request skips the backoff.
             retry = scheduleRetry(task.id, {
                 error,
                 isImmediate: sendNowCount > initialSendNowCount,

@@ -9,7 +9,7 @@ import { findBlockingRecord, markAccepted, markPhotoSettled, markRejected } from
 
 const compareByCaptureTime = createTimeComparator("capturedAt");
 
-/** Resolves with `{result}`, or with `{error}` when the server rejects the request for good. */
+/** Resolves with `{result}`, or with `{error}` when the server rejects the request permanently. */
 const settleRequest = request =>
     request.then(
         result => ({ result }),
@@ -28,7 +28,7 @@ const sendRecord = async ({ api, recordStore }, record) => {
 
 const transferPhoto = async ({ api, photos }, key) => {
     const fileName = getPhotoFileName(key);
-    // React Native reports a missing upload file as a network error, which would retry for ever.
+    // React Native reports a missing upload file as a network error, which would retry indefinitely.
     if (!(await photos.hasPhoto(fileName))) {
         const message = "The photo is no longer on this phone.";
         return { error: new ApiError({ code: "fileMissing", message }) };

@@ -2,7 +2,7 @@
 import { ApiError, createCancelledError } from "../../Api/ApiError.js";
 import { getScopePrefix } from "./storageKeys.js";
 
-// Android writes a value of about 2 MB without complaint and then cannot read it back.
+// Android writes a value of about 2 MB without an error and then cannot read it back.
 const MAX_VALUE_BYTES = 1_500_000;
 
 export const createReadError = cause =>

@@ -193,7 +193,7 @@ describe("mail delivery", () => {
         return startTeamServer(t, { mailer });
     };
 
-    const assertInvitationSurvives = async ({ server, supervisor }) => {
+    const assertInvitationCreated = async ({ server, supervisor }) => {
         const { mailed, code } = await inviteMember(supervisor, { email: EMAIL });
         assert.equal(mailed, false);
         assert.equal((await postCode(server, { email: EMAIL, code })).status, 200);
@@ -221,20 +221,20 @@ describe("mail delivery", () => {
         assert.deepEqual(deliveries.at(-1), { recipients: [EMAIL], code });
     });
 
-    test("an invitation survives an unset mail server", async t => {
-        await assertInvitationSurvives(await startWithMailer(t, { smtpUrl: null }));
+    test("an invitation is created despite an unset mail server", async t => {
+        await assertInvitationCreated(await startWithMailer(t, { smtpUrl: null }));
     });
 
-    test("an invitation survives a mail server that refuses the connection", async t => {
+    test("an invitation is created despite a mail server that refuses the connection", async t => {
         const smtpUrl = await startSmtpServer(t, {
             onConnect: (_session, done) => done(new Error("Service unavailable")),
         });
-        await assertInvitationSurvives(await startWithMailer(t, { smtpUrl }));
+        await assertInvitationCreated(await startWithMailer(t, { smtpUrl }));
     });
 
-    test("an invitation survives a mail server that never responds", async t => {
+    test("an invitation is created despite a mail server that never responds", async t => {
         const smtpUrl = await startSmtpServer(t, { onConnect: () => {} });
-        await assertInvitationSurvives(await startWithMailer(t, { smtpUrl, resultTimeoutMs: 20 }));
+        await assertInvitationCreated(await startWithMailer(t, { smtpUrl, resultTimeoutMs: 20 }));
     });
 });
 

@@ -95,7 +95,7 @@ describe("sessions", () => {
 
     test("a refresh whose response was lost can be repeated", async t => {
         const { server, rep } = await startTeamServer(t);
-        server.addFault({ type: "loseReply", count: 1 });
+        server.addFault({ type: "dropResponse", count: 1 });
         await assert.rejects(postRefresh(server, rep));
 
         const { body: session } = await postRefresh(server, rep);

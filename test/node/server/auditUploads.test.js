@@ -63,7 +63,7 @@ describe("POST /audits", () => {
     test("accepts the retry after a lost reply", async context => {
         const { server, rep, day, outlet } = await startWorkingDayFixture(context);
         const audit = buildAudit(day, outlet);
-        server.addFault({ type: "loseReply", path: "/audits", count: 1 });
+        server.addFault({ type: "dropResponse", path: "/audits", count: 1 });
         await assert.rejects(rep.post("/audits", audit));
         const { status, body } = await rep.post("/audits", audit);
         assert.deepEqual([status, body.id], [200, audit.id]);

@@ -19,7 +19,7 @@ const listDistinct = (items, getValue) => [...new Set(items.map(getValue))].sort
 const toPercent = (count, total) => Math.round((count * 100) / total);
 const isInRange = ({ date }, { from, to }) => from <= date && date <= to;
 const isCounted = line => line.shelfQty !== null;
-const isSoldOut = line => line.shelfQty === 0 && [0, null].includes(line.storeQty);
+const isOutOfStock = line => line.shelfQty === 0 && [0, null].includes(line.storeQty);
 const isOurs = line => ourProductIds.includes(line.productId);
 const sumQuantity = (lines, reason) =>
     sumBy(lines, line => (line.reason === reason ? line.qty : 0));
@@ -132,12 +132,12 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
         test("counts stock-outs of our products, and never a blank count", async () => {
             const computeFigure = lines => ({
                 checkedCount: lines.length,
-                outCount: countBy(lines, isSoldOut),
-                percent: toPercent(countBy(lines, isSoldOut), lines.length),
+                outCount: countBy(lines, isOutOfStock),
+                percent: toPercent(countBy(lines, isOutOfStock), lines.length),
             });
             const lines = listLines("stock").filter(isCounted).filter(isOurs);
             const { outOfStock } = await getOverview();
-            const count = listDistinct(lines.filter(isSoldOut), line => line.productId).length;
+            const count = listDistinct(lines.filter(isOutOfStock), line => line.productId).length;
             assertContains(outOfStock, { ...computeFigure(lines), count });
             for (const item of outOfStock.items) {
                 assertContains(
@@ -240,9 +240,9 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
                 flagged: audit => audit.mocked,
                 planogramMissed: audit => audit.placements.some(line => !line.planogramOk),
                 promotionMissing: audit => audit.promos.some(line => !line.visible),
-                outOfStock: audit => audit.stock.filter(isOurs).some(isSoldOut),
+                outOfStock: audit => audit.stock.filter(isOurs).some(isOutOfStock),
                 [`outOfStock&productId=${productId}`]: audit =>
-                    audit.stock.some(line => line.productId === productId && isSoldOut(line)),
+                    audit.stock.some(line => line.productId === productId && isOutOfStock(line)),
                 damaged: audit => sumQuantity(audit.damages, "damaged") > 0,
                 expired: audit => sumQuantity(audit.damages, "expired") > 0,
                 "competitorPrice&brand=other&product=cola": ({ competitors: [cola] }) =>
@@ -261,7 +261,7 @@ for (const [scopeName, scope] of Object.entries(SCOPES)) {
                     audit.stock.find(line => line.productId === product.id && isCounted(line));
                 const expectedAudits = territory
                     .map(outlet => listOutletAudits(outlet).findLast(findCount))
-                    .filter(audit => audit && isSoldOut(findCount(audit)));
+                    .filter(audit => audit && isOutOfStock(findCount(audit)));
                 const items = await listReport("/reports/stock-outs", `&productId=${product.id}`);
                 assert.deepEqual(
                     items.map(item => item.auditId),

@@ -91,7 +91,7 @@ describe("throttling", () => {
         );
     });
 
-    test("a password reset lifts the sign-in block", async t => {
+    test("a password reset clears the sign-in rate limit", async t => {
         const { server, rep } = await startTeamServer(t);
         await exhaustAttempts(server, rep.email);
         await rep.post("/auth/forgot", { email: rep.email });

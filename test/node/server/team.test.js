@@ -90,7 +90,7 @@ describe("GET /team", () => {
         });
         const { lat, lng, name } = outlet;
         const { lastSeen } = await getFirstMember(supervisor);
-        assert.deepEqual(lastSeen, { type: "audit", at, lat, lng, place: name });
+        assert.deepEqual(lastSeen, { type: "audit", at, lat, lng, locationName: name });
     });
 
     test("flags a visit's missing photo until it arrives", async context => {

@@ -82,7 +82,7 @@ test("an invalid audit is refused at Submit and stays a draft", async t => {
     assert.equal(readComment(), "note");
 });
 
-test("a save after Submit does not bring the draft back", async t => {
+test("a save after Submit does not recreate the draft", async t => {
     const { phone, draft, saveComment } = await startWithDraft(t);
     await phone.setOnline(false);
 
@@ -92,7 +92,7 @@ test("a save after Submit does not bring the draft back", async t => {
     assert.deepEqual(phone.getCounts(), { pendingCount: 1, failedCount: 0, draftCount: 0 });
 });
 
-test("deleting a draft deletes its photos, and a late save does not bring it back", async t => {
+test("deleting a draft deletes its photos, and a late save does not recreate it", async t => {
     const { phone, draft, saveComment } = await startWithDraft(t);
     saveComment("note", [capturePhoto(phone, "audit", draft.id)]);
 

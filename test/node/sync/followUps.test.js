@@ -22,7 +22,7 @@ const startWithFollowUp = async (t, { isOnline }) => {
     return { ...fixture, id };
 };
 
-test("the follow-up of a queued audit can be ticked, and arrives done", async t => {
+test("the follow-up of a queued audit can be completed, and arrives done", async t => {
     const { phone, readServer } = await startWithFollowUp(t, { isOnline: false });
 
     await setDone(phone, true);
@@ -34,7 +34,7 @@ test("the follow-up of a queued audit can be ticked, and arrives done", async t 
     );
 });
 
-test("a tick and an untick made offline send only the last", async t => {
+test("completing and reopening offline sends only the last change", async t => {
     const { phone, id, readServer } = await startWithFollowUp(t, { isOnline: false });
 
     await setDone(phone, true);
@@ -45,7 +45,7 @@ test("a tick and an untick made offline send only the last", async t => {
     assert.equal((await readServer("/followups?done=false")).items.length, 1);
 });
 
-test("a follow-up ticked today can be unticked offline after the server has dropped it", async t => {
+test("a follow-up completed today can be reopened offline after the server has dropped it", async t => {
     const { phone } = await startWithFollowUp(t, { isOnline: true });
     await setDone(phone, true);
     await phone.refreshAll();
@@ -58,7 +58,7 @@ test("a follow-up ticked today can be unticked offline after the server has drop
     assert.deepEqual(listDoneValues(phone), [false]);
 });
 
-test("a follow-up ticked yesterday is hidden even while its tick is queued", async t => {
+test("a follow-up completed yesterday is hidden even while its change is queued", async t => {
     const { phone, setClocks } = await startWithFollowUp(t, { isOnline: true });
     await phone.setOnline(false);
     await setDone(phone, true);
@@ -68,7 +68,7 @@ test("a follow-up ticked yesterday is hidden even while its tick is queued", asy
     assert.deepEqual(listDoneValues(phone), []);
 });
 
-test("a follow-up that a supervisor ticked leaves the rep's list", async t => {
+test("a follow-up that a supervisor completed leaves the rep's list", async t => {
     const { phone, supervisor, id } = await startWithFollowUp(t, { isOnline: true });
 
     await supervisor.patch(`/followups/${id}`, { done: true });

@@ -12,7 +12,7 @@ import { getJson, postAudit, startWorkingDayFixture } from "../../support/record
 
 test("a visit whose response was dropped is counted once", async t => {
     const { server, rep, outlet, phone } = await startWorkingPhone(t);
-    server.addFault({ type: "loseReply", path: "/audits", method: "POST" });
+    server.addFault({ type: "dropResponse", path: "/audits", method: "POST" });
     await captureAudit(phone, outlet);
     await phone.waitUntilIdle();
     const local = { records: phone.getRecords(), user: rep.user, now: START_TIME };

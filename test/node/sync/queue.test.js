@@ -50,7 +50,7 @@ test("retries wait 5 s, 30 s, 2 min and then 10 min", async t => {
     }
 });
 
-test("regained signal sends the day, then its audit, then the photos", async t => {
+test("reconnecting sends the day, then its audit, then the photos", async t => {
     const { phone, outlet } = await startSignedInPhone(t);
     await phone.setOnline(false);
     await captureCheckIn(phone);

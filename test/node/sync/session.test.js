@@ -125,7 +125,7 @@ test("a keychain entry that survived a reinstall signs nobody in", async t => {
     );
 });
 
-test("a sign-out holds with no connection and full storage", async t => {
+test("a sign-out persists with no connection and full storage", async t => {
     const { phone } = await startSignedInPhone(t);
     await phone.setOnline(false);
     phone.hardware.isStorageFull = true;

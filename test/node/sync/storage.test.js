@@ -88,7 +88,7 @@ test("a corrupt record is counted, and neither it nor its photo is deleted", asy
     assert.ok(phone.hardware.files.has(fileName));
 });
 
-test("a launch deletes only the photo files that no record cites", async t => {
+test("a launch deletes only the photo files that no record references", async t => {
     const { phone, fileName } = await startWithDraftPhoto(t);
     capturePhoto(phone, "audit", randomUUID());
     await phone.signOut();
@@ -111,7 +111,7 @@ test("a photo taken as soon as the app opens survives the cleanup", async t => {
     assert.ok(phone.hardware.files.has(getPhotoFileName(photoKey)));
 });
 
-test("uploaded records leave the phone on the next day", async t => {
+test("uploaded records are deleted from storage on the next day", async t => {
     const { phone, outlet, setClocks } = await startWorkingPhone(t);
     await captureAudit(phone, outlet, { photoCount: 1 });
     await phone.waitUntilIdle();

@@ -5,7 +5,7 @@ import { Button, confirmAction, showToast } from "../../Components/index.js";
 import { useList, useRefreshLists } from "../../stores/lists.js";
 import { useApi } from "../../stores/session.js";
 
-const describeAdoption = (audit, distanceMeters) =>
+const describePositionChange = (audit, distanceMeters) =>
     [
         distanceMeters === null
             ? `${audit.outletName} gets its pin at ${describeCoordinates(audit)}.`
@@ -17,7 +17,7 @@ const describeAdoption = (audit, distanceMeters) =>
         .join(" ");
 
 /** Lets a supervisor set the outlet's position to the fix of `audit`. */
-const AdoptPinButton = ({ audit }) => {
+const SetOutletPositionButton = ({ audit }) => {
     const api = useApi();
     const refreshLists = useRefreshLists();
     const outlet = useList("outlets").byId.get(audit.outletId);
@@ -26,10 +26,10 @@ const AdoptPinButton = ({ audit }) => {
         return null;
     }
 
-    const adoptFix = async () => {
+    const setOutletPosition = async () => {
         const isConfirmed = await confirmAction({
             title: "Use this position as the outlet's pin?",
-            message: describeAdoption(audit, distanceMeters),
+            message: describePositionChange(audit, distanceMeters),
             confirmLabel: "Set pin",
         });
         if (isConfirmed) {
@@ -45,9 +45,9 @@ const AdoptPinButton = ({ audit }) => {
             variant="secondary"
             icon={MapPin}
             label="Use as outlet's pin"
-            onPress={adoptFix}
+            onPress={setOutletPosition}
         />
     );
 };
 
-export default AdoptPinButton;
+export default SetOutletPositionButton;

@@ -6,19 +6,19 @@ const DAY_MS = 24 * HOUR_MS;
 
 const pickAnyOutlet = ({ reps, random }) => random.pickItem(reps.flatMap(rep => rep.outlets));
 
-export const killApp = world => {
-    world.scheduler.dropOperations();
-    world.isUserWaiting = false;
-    world.phone.startApp();
+export const killApp = environment => {
+    environment.scheduler.dropOperations();
+    environment.isUserWaiting = false;
+    environment.phone.startApp();
 };
 
-export const WORLD_EVENTS = {
+export const ENVIRONMENT_EVENTS = {
     killApp,
-    swapUsers: world => {
-        world.reps.reverse();
-        world.isSignOutDue = true;
+    swapUsers: environment => {
+        environment.reps.reverse();
+        environment.isSignOutDue = true;
     },
-    toggleSignal: ({ network, phone }) => {
+    toggleConnectivity: ({ network, phone }) => {
         network.isOnline = !network.isOnline;
         phone.hardware.networkListeners.forEach(listener => listener(network.isOnline));
     },
@@ -54,11 +54,12 @@ export const WORLD_EVENTS = {
         await server.request("POST", "/auth/logout", { body: { refreshToken } });
     },
     deliverDelayedRequests: ({ network }) => network.deliverDelayedRequests(),
-    deleteOutlet: world => world.supervisor.delete(`/outlets/${pickAnyOutlet(world).id}`),
-    reassignOutlet: world =>
-        world.supervisor.post("/outlets/assign", {
-            outletIds: [pickAnyOutlet(world).id],
-            userId: world.random.pickItem(world.reps).id,
+    deleteOutlet: environment =>
+        environment.supervisor.delete(`/outlets/${pickAnyOutlet(environment).id}`),
+    reassignOutlet: environment =>
+        environment.supervisor.post("/outlets/assign", {
+            outletIds: [pickAnyOutlet(environment).id],
+            userId: environment.random.pickItem(environment.reps).id,
         }),
     deleteProduct: ({ supervisor, products, random }) =>
         supervisor.delete(`/products/${random.pickItem(products).id}`),

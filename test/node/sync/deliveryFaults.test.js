@@ -35,7 +35,7 @@ const startWithConflict = async t => {
 
 test("an audit whose response was lost is stored once, with one follow-up", async t => {
     const { server, phone, outlet, readServer } = await startWorkingPhone(t);
-    server.addFault({ type: "loseReply", path: "/audits", count: 1 });
+    server.addFault({ type: "dropResponse", path: "/audits", count: 1 });
     const { id } = await captureAudit(phone, outlet, {
         followUp: { dueDate: START_DATE, task: "Restock" },
     });
@@ -246,7 +246,7 @@ for (const [name, { addFault, expectedState }] of Object.entries(PHOTO_FAULTS)) 
     });
 }
 
-test("a colleague neither sees nor sends a rep's unsent audits, which go up at the rep's next sign-in", async t => {
+test("a colleague neither sees nor sends a rep's unsent audits, which upload at the rep's next sign-in", async t => {
     const { server, phone, outlet, supervisor, rep, readServer } = await startWorkingPhone(t);
     await phone.setOnline(false);
     for (let index = 0; index < 3; index += 1) {
