@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { Trash2 } from "react-native-feather";
 import { v4 as createUuid } from "uuid";
 import { createRecord, deleteRecord, updateRecord } from "../../../Api/territory.js";
@@ -30,6 +30,22 @@ const isTextField = field => field !== undefined && field.component === undefine
 /** Returns the name of the field that the return key moves to, if any. */
 const getNextFieldName = (field, nextField) =>
     isTextField(field) && !field.multiline && isTextField(nextField) ? nextField.name : undefined;
+
+// Memoised, because the editor renders again when the first keystroke makes its form dirty.
+const RecordFields = memo(({ form, fields }) => (
+    <Card>
+        <Column gap="md">
+            {fields.map(({ initialValue, ...field }, index) => (
+                <BoundField
+                    key={field.name}
+                    form={form}
+                    nextField={getNextFieldName(field, fields[index + 1])}
+                    {...field}
+                />
+            ))}
+        </Column>
+    </Card>
+));
 
 /** The form for a new record of `definition`, or for the existing `record`. */
 const RecordEditor = ({ definition, record }) => {
@@ -90,18 +106,7 @@ const RecordEditor = ({ definition, record }) => {
                 </>
             }
         >
-            <Card>
-                <Column gap="md">
-                    {fields.map(({ initialValue, ...field }, index) => (
-                        <BoundField
-                            key={field.name}
-                            form={form}
-                            nextField={getNextFieldName(field, fields[index + 1])}
-                            {...field}
-                        />
-                    ))}
-                </Column>
-            </Card>
+            <RecordFields form={form} fields={fields} />
         </Screen>
     );
 };
