@@ -1,13 +1,12 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
-import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "../../../../rules/limits.js";
+import { MAX_NAME_LENGTH } from "../../../../rules/limits.js";
 import { foldText } from "../../../../rules/text.js";
-import { Button, Chip, ChipGroup, Row, TextField } from "../../../Components/index.js";
-import { spacing } from "../../../Config/theme.js";
-import { describePrice } from "../../history/sections/describePrice.js";
+import { ChipGroup, Row, TextField } from "../../../Components/index.js";
 import NumberField from "../fields/NumberField.jsx";
 import RemovableCard from "../fields/RemovableCard.jsx";
 import { useFormRow } from "../wizardContext.js";
+import CompetitorNote from "./CompetitorNote.jsx";
 
 const MAX_SUGGESTION_COUNT = 12;
 
@@ -26,12 +25,9 @@ const listBrandSuggestions = (competitors, brand) => {
 
 const CompetitorCard = ({ rowId, title, competitors }) => {
     const { values, updateValues, bindField } = useFormRow("competitors", { id: rowId });
-    const [isEditingNote, setIsEditingNote] = useState(false);
     const productInputRef = useRef(null);
     const priceInputRef = useRef(null);
     const suggestions = listBrandSuggestions(competitors, values.brand);
-    const showsNote = isEditingNote || values.note !== "";
-    const hasLastPrice = typeof values.lastPrice === "number";
 
     const selectBrand = brand => {
         updateValues({ brand });
@@ -79,36 +75,7 @@ const CompetitorCard = ({ rowId, title, competitors }) => {
                     {...bindField("price")}
                 />
             </Row>
-            {(hasLastPrice || !showsNote) && (
-                <Row wrap justify="flex-end">
-                    {!showsNote && (
-                        <Button
-                            compact
-                            variant="text"
-                            label="Add note"
-                            onPress={() => setIsEditingNote(true)}
-                            style={styles.noteButton}
-                        />
-                    )}
-                    {hasLastPrice && (
-                        <Chip
-                            label={`Use last: ${describePrice(values.lastPrice)}`}
-                            onPress={() => updateValues({ price: describePrice(values.lastPrice) })}
-                        />
-                    )}
-                </Row>
-            )}
-            {showsNote && (
-                <TextField
-                    multiline
-                    label="Activity notes"
-                    placeholder="Offers, displays, new packs"
-                    maxLength={MAX_TEXT_LENGTH}
-                    autoFocus={isEditingNote}
-                    onFocus={() => setIsEditingNote(true)}
-                    {...bindField("note")}
-                />
-            )}
+            <CompetitorNote {...bindField("note")} />
         </RemovableCard>
     );
 };
@@ -118,5 +85,4 @@ export default CompetitorCard;
 const styles = StyleSheet.create({
     product: { flex: 3 },
     price: { flex: 2 },
-    noteButton: { marginLeft: -spacing.ms, marginRight: "auto" },
 });

@@ -3,6 +3,7 @@ import { getShelfShare } from "../../../../rules/audit.js";
 import { DAMAGE_REASON_LABELS } from "../../../../rules/auditLines.js";
 import { describeDate } from "../../../../rules/dates.js";
 import { describeCount, describeInteger } from "../../../../rules/numbers.js";
+import { joinDetails } from "../../../../rules/text.js";
 import { describePrice } from "./describePrice.js";
 
 const describeAnswer = (isYes, yesLabel, noLabel) =>
@@ -35,7 +36,7 @@ export const SECTION_CONTENT = {
         emptyText: "None noted",
         listLines: audit => audit.competitors,
         describeLine: ({ brand, product, price, note }) => ({
-            title: [brand, product].filter(Boolean).join(" · "),
+            title: joinDetails(brand, product),
             caption: note,
             value: price === null ? null : describePrice(price),
             pills: price === null ? [{ label: "No price", tone: "neutral" }] : [],
