@@ -9,7 +9,7 @@ test("a copied competitor row has no price until Use last is tapped", async t =>
     await storePastAudit(scenario, "2027-04-07", { competitors });
     const phone = await openWizard(t, scenario, { width: 320 });
     await fillShelf(phone);
-    await advanceToStep(phone, "Competitors");
+    await advanceToStep(phone, "Competitor analysis");
 
     await phone.tap("Copy 1 row from 7 Apr");
 
