@@ -1,5 +1,5 @@
 import { useImperativeHandle, useMemo, useSyncExternalStore } from "react";
-import { AppState } from "react-native";
+import { AppState, Platform } from "react-native";
 import { Camera, CommonResolutions, usePhotoOutput } from "react-native-vision-camera";
 
 const PHOTO_OUTPUT_OPTIONS = {
@@ -8,6 +8,9 @@ const PHOTO_OUTPUT_OPTIONS = {
     // Above the stored size, but small enough to decode on a phone with little memory.
     targetResolution: CommonResolutions.QHD_4_3,
 };
+
+// With "auto", iOS mirrors only the front preview, but Android also mirrors the saved photo.
+const MIRROR_MODE = Platform.select({ android: "off", ios: "auto" });
 
 const subscribeToAppState = listener => {
     const subscription = AppState.addEventListener("change", listener);
@@ -38,6 +41,7 @@ const Viewfinder = ({ ref, facing, onReady, onError, style }) => {
             device={facing}
             outputs={outputs}
             isActive={isActive}
+            mirrorMode={MIRROR_MODE}
             // Android's default preview surface ignores rounded corners and screen transitions.
             implementationMode="compatible"
             enableNativeTapToFocusGesture

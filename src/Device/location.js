@@ -9,8 +9,9 @@ const WATCH_OPTIONS = {
     distanceFilter: 0,
     interval: 1000,
     fastestInterval: 1000,
-    // Android: use GPS alone when the user declines Google Location Accuracy.
+    // Android: with Google Location Accuracy off, use GPS alone instead of prompting on every watch.
     forceRequestLocation: true,
+    showLocationDialog: false,
 };
 const IOS_SERVICES_DISABLED_MESSAGE = "Location service is turned off";
 

@@ -14,5 +14,9 @@ export const CONTAINER_PROPS = {
     documentTitle: { enabled: false },
 };
 
-// Each screen draws its own header.
-export const SCREEN_OPTIONS = { headerShown: false };
+export const SCREEN_OPTIONS = {
+    // Each screen draws its own header.
+    headerShown: false,
+    // Since iOS 26 the default pops a screen on any rightward swipe, including a pan of the map.
+    fullScreenGestureEnabled: false,
+};

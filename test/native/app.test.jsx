@@ -2,23 +2,10 @@ import { AppRegistry, Linking } from "react-native";
 import { phoneDevice } from "../../src/Device/index.js";
 import { saveSession } from "../../src/Sync/sessionStorage.js";
 import { resetHardware } from "./fakes/hardware.js";
+import { RNAsyncStorage } from "./fakes/storageModules.js";
 import { renderElement, unmountRenderer } from "./render.jsx";
 import { listTexts, pressButton, waitForText } from "./screen.js";
-
-const SESSION = {
-    serverUrl: "https://field.example",
-    accessToken: "access-token",
-    refreshToken: "refresh-token",
-    user: {
-        id: "7c0f6f0e-3c0b-4a53-9d53-0f4c1a2b3c4d",
-        orgId: "2b1e8a44-6d1f-4f0a-8b7e-5a6b7c8d9e0f",
-        orgName: "Delta Foods",
-        name: "Nadia Rahman",
-        email: "nadia@example.com",
-        role: "supervisor",
-        active: true,
-    },
-};
+import { SESSION } from "./session.js";
 
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 const consoleError = jest.spyOn(console, "error");
@@ -40,7 +27,7 @@ beforeAll(() => {
 beforeEach(async () => {
     resetHardware({ position: { lat: 23.78, lng: 90.41 } });
     consoleError.mockClear();
-    await phoneDevice.storage.clear();
+    await RNAsyncStorage.clearStorage();
 });
 
 afterEach(async () => {
@@ -52,6 +39,12 @@ test("a first launch shows Sign in", async () => {
     await launchApp();
     await waitForText(renderer, "Sign in");
     expect(listTexts(renderer)).toContain("Password");
+});
+
+test("the back swipe is limited to the edge of the screen", async () => {
+    await launchApp();
+    await waitForText(renderer, "Sign in");
+    expect(renderer.root.findByType("RNSScreen").props.fullScreenSwipeEnabled).toBe("false");
 });
 
 test("a join link that launches the app fills in the invitation code", async () => {

@@ -1,4 +1,5 @@
 import { Platform } from "react-native";
+import { Camera } from "react-native-vision-camera";
 import sharp from "sharp";
 import { phoneDevice } from "../../src/Device/index.js";
 import { DEVICE_CONTRACT } from "../support/deviceContract.js";
@@ -11,9 +12,9 @@ import {
 import { changeSettings, hardware, resetHardware } from "./fakes/hardware.js";
 import { RNKeychainManager } from "./fakes/storageModules.js";
 import { RNFusedLocation } from "./fakes/systemModules.js";
-import { capturePhoto } from "./render.jsx";
+import { capturePhoto, renderElement, unmountRenderer } from "./render.jsx";
 
-const { documents, keychain, links, location, network, photos } = phoneDevice;
+const { camera, documents, keychain, links, location, network, photos, storage } = phoneDevice;
 
 beforeAll(() => jest.useFakeTimers({ advanceTimers: true }));
 
@@ -41,7 +42,32 @@ describe("device contract", () => {
     });
 });
 
+describe("storage with more keys than SQLite has variables", () => {
+    const keys = Array.from({ length: 2500 }, (_, index) => `tile/${index}`);
+    const valuesByKey = Object.fromEntries(keys.map((key, index) => [key, String(index)]));
+
+    beforeEach(() => storage.setMany(valuesByKey));
+
+    test("getMany reads every key", async () => {
+        expect(await storage.getMany(keys)).toEqual(valuesByKey);
+    });
+
+    test("removeMany removes every key", async () => {
+        await storage.removeMany(keys);
+        expect((await storage.getAllKeys()).filter(key => key in valuesByKey)).toEqual([]);
+    });
+});
+
 describe("photos", () => {
+    test("the front camera uses the mirror mode that saves an unmirrored photo", async () => {
+        const renderer = await renderElement(
+            <camera.Viewfinder facing="front" onReady={jest.fn()} />,
+        );
+        const { mirrorMode } = renderer.root.findByType(Camera).props;
+        await unmountRenderer(renderer);
+        expect(mirrorMode).toBe(Platform.select({ android: "off", ios: "auto" }));
+    });
+
     test("the resizer gets the quality on its 0 to 100 scale", async () => {
         await photos.storePhoto(await capturePhoto(), "photo.jpg");
         const [, , , format, quality] = ImageResizer.createResizedImage.mock.lastCall;
@@ -67,6 +93,15 @@ describe("location", () => {
         const stopWatch = location.watchPosition(jest.fn(), jest.fn());
         stopWatch();
         expect(RNFusedLocation.startObserving.mock.lastCall[0].distanceFilter).toBe(0);
+    });
+
+    test("a watch starts without the Google Location Accuracy dialog", () => {
+        const stopWatch = location.watchPosition(jest.fn(), jest.fn());
+        stopWatch();
+        expect(RNFusedLocation.startObserving.mock.lastCall[0]).toMatchObject({
+            showLocationDialog: false,
+            forceRequestLocation: true,
+        });
     });
 
     test("stopping a watch twice leaves a later watch running", () => {

@@ -1,12 +1,26 @@
+const SQLITE_MAX_VARIABLE_COUNT = 999;
+
 const storedValues = new Map();
 const credentialsByService = new Map();
 
+// The limit of SQLite on Android 11 and older.
+const assertVariableCount = keys => {
+    if (keys.length > SQLITE_MAX_VARIABLE_COUNT) {
+        throw new Error(`too many SQL variables: keys.length is ${keys.length}`);
+    }
+};
+
 export const RNAsyncStorage = {
-    getValues: async (_database, keys) =>
-        keys.map(key => ({ key, value: storedValues.get(key) ?? null })),
+    getValues: async (_database, keys) => {
+        assertVariableCount(keys);
+        return keys.map(key => ({ key, value: storedValues.get(key) ?? null }));
+    },
     setValues: async (_database, entries) =>
         entries.forEach(({ key, value }) => storedValues.set(key, value)),
-    removeValues: async (_database, keys) => keys.forEach(key => storedValues.delete(key)),
+    removeValues: async (_database, keys) => {
+        assertVariableCount(keys);
+        keys.forEach(key => storedValues.delete(key));
+    },
     getKeys: async () => [...storedValues.keys()],
     clearStorage: async () => storedValues.clear(),
 };
