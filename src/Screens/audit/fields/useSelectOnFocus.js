@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Platform } from "react-native";
 
 /**
  * Returns input props that select an existing `value` on focus, so that typing replaces it.
@@ -7,9 +8,18 @@ import { useState } from "react";
  */
 export const useSelectOnFocus = value => {
     const [isFocused, setIsFocused] = useState(false);
+
+    const handleFocus = event => {
+        setIsFocused(true);
+        // iOS applies `selectTextOnFocus` only in the `focus()` command, which a tap does not run.
+        if (Platform.OS === "ios" && value !== "") {
+            event.currentTarget.setSelection(0, value.length);
+        }
+    };
+
     return {
         selectTextOnFocus: value !== "" && !isFocused,
-        onFocus: () => setIsFocused(true),
+        onFocus: handleFocus,
         onBlur: () => setIsFocused(false),
     };
 };
