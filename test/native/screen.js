@@ -33,3 +33,9 @@ export const pressButton = async (renderer, name) => {
     );
     await act(async () => button.props.onPress());
 };
+
+export const reportLayout = renderer =>
+    act(async () => {
+        const event = { nativeEvent: { layout: { width: 360, height: 300 } } };
+        renderer.root.findAllByType("View").forEach(view => view.props.onLayout?.(event));
+    });

@@ -1,5 +1,5 @@
 // Hardware libraries run their own JavaScript here, over fakes of their native modules.
-import { Linking, NativeModules } from "react-native";
+import { AppState, DeviceEventEmitter, Linking, NativeModules } from "react-native";
 import { ImageResizer, ReactNativeFs, RNDocumentPicker, RNShare } from "./fakes/fileModules.js";
 import { hardware, resetHardware } from "./fakes/hardware.js";
 import * as storageModules from "./fakes/storageModules.js";
@@ -20,6 +20,10 @@ Object.assign(NativeModules, storageModules, systemModules, {
     RNDocumentPicker,
     RNShare,
 });
+
+AppState.addEventListener.mockImplementation((type, listener) =>
+    DeviceEventEmitter.addListener(`appState.${type}`, listener),
+);
 
 Linking.getInitialURL.mockResolvedValue(null);
 Linking.addEventListener.mockReturnValue({ remove: () => {} });

@@ -7,6 +7,7 @@ import AppText from "../content/AppText.jsx";
 import IconBadge from "../content/IconBadge.jsx";
 import Notice from "../content/Notice.jsx";
 import Button from "../controls/Button.jsx";
+import { useAnnouncement } from "../forms/useAnnouncement.js";
 import Card from "../layout/Card.jsx";
 import Column from "../layout/Column.jsx";
 import Row from "../layout/Row.jsx";
@@ -41,6 +42,8 @@ const LocationFixCard = ({ locationFix, outlet, optional = false }) => {
     const openSettings = useOpenSettings(retry);
     const { icon, tone, title, advice } = describeFixState(locationFix);
     const { distanceM, offSite } = evaluateGeofence(fix, outlet);
+    const hasSettingsLink = FIX_FAILURES[failure]?.hasSettingsLink;
+    useAnnouncement(failure && title);
 
     return (
         <Card>
@@ -73,12 +76,12 @@ const LocationFixCard = ({ locationFix, outlet, optional = false }) => {
                     message="This position comes from another app, not from GPS. Your supervisor will see that."
                 />
             )}
-            {failure === "denied" && (
+            {hasSettingsLink && (
                 <Button variant="secondary" label="Open Settings" onPress={openSettings} />
             )}
             {failure && (
                 <Button
-                    variant={failure === "denied" ? "text" : "secondary"}
+                    variant={hasSettingsLink ? "text" : "secondary"}
                     label="Try again"
                     onPress={retry}
                 />

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState } from "react";
 import { FIX_TIMEOUT_MS } from "../../../rules/limits.js";
 import { useDevice } from "../../Device/DeviceContext.js";
+import { useAppStateChange } from "../../Device/useAppStateChange.js";
 import { SEARCHING_STATE, watchFix } from "./watchFix.js";
 
 const IDLE_STATE = { ...SEARCHING_STATE, status: "idle" };
@@ -23,5 +24,13 @@ export const useLocationFix = ({ enabled = true, timeoutMs = FIX_TIMEOUT_MS } = 
     }, [enabled, location, clock, timeoutMs, retryCount]);
 
     const retry = useCallback(() => setRetryCount(count => count + 1), []);
+
+    // The timer that expires a fix does not count the time that Android spends in deep sleep.
+    useAppStateChange(appState => {
+        if (appState === "active" && state.status === "ready") {
+            retry();
+        }
+    });
+
     return { ...(enabled ? state : IDLE_STATE), retry };
 };

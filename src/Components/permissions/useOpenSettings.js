@@ -1,6 +1,6 @@
-import { useEffect, useRef } from "react";
-import { AppState } from "react-native";
+import { useRef } from "react";
 import { useDevice } from "../../Device/DeviceContext.js";
+import { useAppStateChange } from "../../Device/useAppStateChange.js";
 
 /**
  * Returns a function that opens the system settings; `onReturn` runs when the user comes back.
@@ -11,15 +11,12 @@ export const useOpenSettings = onReturn => {
     const { links } = useDevice();
     const isInSettingsRef = useRef(false);
 
-    useEffect(() => {
-        const subscription = AppState.addEventListener("change", appState => {
-            if (appState === "active" && isInSettingsRef.current) {
-                isInSettingsRef.current = false;
-                onReturn();
-            }
-        });
-        return () => subscription.remove();
-    }, [onReturn]);
+    useAppStateChange(appState => {
+        if (appState === "active" && isInSettingsRef.current) {
+            isInSettingsRef.current = false;
+            onReturn();
+        }
+    });
 
     return () => {
         isInSettingsRef.current = true;

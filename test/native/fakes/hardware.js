@@ -14,6 +14,8 @@ export const changeSettings = changes => {
     DeviceEventEmitter.emit("netInfo.networkStatusDidChange", getNetworkState());
 };
 
+export const changeAppState = appState => DeviceEventEmitter.emit("appState.change", appState);
+
 export const resetHardware = settings => {
     hardware.settings = { ...DEFAULT_SETTINGS };
     hardware.activity = { openedUrls: [], shares: [] };
