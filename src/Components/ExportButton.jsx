@@ -9,6 +9,7 @@ import Notice from "./content/Notice.jsx";
 import Button from "./controls/Button.jsx";
 import ChipGroup from "./controls/ChipGroup.jsx";
 import Segmented from "./controls/Segmented.jsx";
+import { useAnnouncement } from "./forms/useAnnouncement.js";
 import HeaderButton from "./layout/HeaderButton.jsx";
 import Sheet from "./overlays/Sheet.jsx";
 
@@ -39,15 +40,31 @@ const FORMAT_OPTIONS = [
     { value: "csv", label: "CSV" },
 ];
 
+const describeExportError = error =>
+    error.isOffline
+        ? error.message
+        : "The export failed. Check that this phone has free space, and try again in a moment.";
+
 const ExportSheet = ({ kinds, filters, onClose }) => {
     const api = useApi();
     const { documents } = useDevice();
     const [kind, setKind] = useState(kinds[0]);
     const [format, setFormat] = useState("xlsx");
-    const { mutate, isPending, isError } = useMutation({
-        mutationFn: () => shareExport(api, documents, { kind, format, filters }),
-        onSuccess: onClose,
-    });
+
+    const shareFile = async () => {
+        try {
+            await shareExport(api, documents, { kind, format, filters });
+        } catch (shareError) {
+            // A native download error does not identify a lost connection; an API error does.
+            await api.verifySession();
+            throw shareError;
+        }
+    };
+    // The sheet stays open on success. iOS reports success while its share sheet is still being
+    // dismissed, and unmounting a Modal during that transition can freeze the app.
+    const { mutate, isPending, error } = useMutation({ mutationFn: shareFile });
+    const errorMessage = error && describeExportError(error);
+    useAnnouncement(errorMessage);
 
     return (
         <Sheet
@@ -70,12 +87,7 @@ const ExportSheet = ({ kinds, filters, onClose }) => {
                 value={format}
                 onChange={setFormat}
             />
-            {isError && (
-                <Notice
-                    tone="error"
-                    message="The file could not be downloaded. Check your signal and try again."
-                />
-            )}
+            {errorMessage && <Notice tone="error" message={errorMessage} />}
         </Sheet>
     );
 };
