@@ -9,6 +9,8 @@ import { scheduleOnRN } from "react-native-worklets";
 import { panCamera, zoomCamera } from "./layout/camera.js";
 
 const TOUCH_SLOP = 10;
+/** `maxDistance` is measured from the first touch, so it also limits the gap between two taps. */
+export const DOUBLE_TAP_SLOP = 30;
 
 /** Moves `liveCamera` on the UI thread, and calls `onMoveEnd(camera)` when the last finger lifts. */
 export const useMapGestures = ({ liveCamera, size, isFullScreen, canTap, onMoveEnd, onTap }) => {
@@ -56,7 +58,7 @@ export const useMapGestures = ({ liveCamera, size, isFullScreen, canTap, onMoveE
     // One tap places the pin where there is one; elsewhere two taps zoom in.
     const tapGesture = useTapGesture({
         numberOfTaps: canTap ? 1 : 2,
-        maxDistance: TOUCH_SLOP,
+        maxDistance: canTap ? TOUCH_SLOP : DOUBLE_TAP_SLOP,
         onActivate: event => {
             "worklet";
             if (canTap) {

@@ -25,7 +25,7 @@ const PhotoPlaceholder = ({ status, label, style }) => {
             style={[styles.placeholder, style]}
         >
             <Icon icon={icon} />
-            {hasCaption && (
+            {hasCaption && status !== "loading" && (
                 <AppText variant="caption" color="textSecondary" align="center">
                     {caption}
                 </AppText>
@@ -34,7 +34,7 @@ const PhotoPlaceholder = ({ status, label, style }) => {
     );
 };
 
-const PhotoContent = ({ photoKey, label, uploaded = true, thumbnail, resizeMode, style }) => {
+const PhotoContent = ({ photoKey, label, uploaded = true, thumbnail, style, ...imageProps }) => {
     const { status, source, handleLoadError } = usePhotoSource({ photoKey, uploaded, thumbnail });
     if (status !== "ready") {
         return <PhotoPlaceholder status={status} label={label} style={style} />;
@@ -44,9 +44,9 @@ const PhotoContent = ({ photoKey, label, uploaded = true, thumbnail, resizeMode,
             accessible
             accessibilityLabel={label}
             source={source}
-            resizeMode={resizeMode}
             onError={handleLoadError}
             style={style}
+            {...imageProps}
         />
     );
 };
