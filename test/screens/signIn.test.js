@@ -11,6 +11,8 @@ const openSignIn = async (t, phoneOptions) => {
     return { server, supervisor, rep, phone };
 };
 
+const getLatestJoinLink = server => /^shelftrail:\S+/m.exec(server.mails.at(-1).text)[0];
+
 const submitCredentials = async (phone, { email, password }) => {
     await phone.fillField("E-mail", email);
     await phone.fillField("Password", password);
@@ -77,16 +79,27 @@ test("an organisation is created on the server whose address was typed", async t
 test("the link in an invitation leaves only the password to type", async t => {
     const { server, supervisor, phone } = await openSignIn(t);
     const { user } = await inviteMember(supervisor, { email: "new+rep@example.test" });
-    const [joinLink] = /^shelftrail:\S+/m.exec(server.mails.at(-1).text);
 
     await phone.getByRole("button", "Sign in").waitFor();
-    await phone.openLink(joinLink);
+    await phone.openLink(getLatestJoinLink(server));
     await phone.fillField("New password", TEST_PASSWORD);
     await phone.assertAccessible();
     await phone.tap("Join");
 
     await phone.waitForDashboard();
     assert.equal((await postSignIn(server, user)).status, 200);
+});
+
+test("a join link that launches the app opens Join with its fields filled in", async t => {
+    const server = await startScreenServer(t);
+    const { user, code } = await inviteMember(await server.createOrganisation());
+
+    const phone = await openPhone(t, { server, initialUrl: getLatestJoinLink(server) });
+
+    assert.equal(await phone.getByLabel(/code$/i).inputValue(), code);
+    assert.equal(await phone.getByRole("textbox", "E-mail").inputValue(), user.email);
+    await phone.assertAccessible();
+    await phone.saveScreenshot("join-cold-start");
 });
 
 test("a forgotten password is replaced with the mailed code", async t => {
