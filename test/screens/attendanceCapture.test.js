@@ -183,4 +183,5 @@ test("the Dashboard shows the corrected times of the day", async t => {
     await phone.waitForText("07:35");
     await phone.waitForText("Corrected");
     await phone.assertAccessible();
+    await phone.saveScreenshot("dashboard-corrected");
 });
