@@ -59,7 +59,7 @@ const mapValidRows = (rows, mapRow, problems) =>
             if (!(error instanceof RowProblem)) {
                 throw error;
             }
-            problems.push({ row: row.rowNumber, message: error.message });
+            problems.push({ row: row.rowNumber, name: row.name, message: error.message });
             return [];
         }
     });
@@ -80,7 +80,7 @@ export const planImport = (database, file, { kind, caller }) => {
         const rowValues = parseRow(row, file.header, kind);
         assertRequiredFields(kind, rowValues);
         Object.assign(rowValues, resolveReferences(rowValues));
-        return { rowNumber: row.rowNumber, rowValues };
+        return { rowNumber: row.rowNumber, name: row.name, rowValues };
     };
 
     const planRow = ({ rowNumber, rowValues }) => {

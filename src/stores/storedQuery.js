@@ -95,6 +95,7 @@ export const useStoredPages = ({ queryKey, fetchPage, enabled = true }) => {
     return {
         ...state,
         items,
+        totalCount: (fetchedData?.pages[0] ?? storedData)?.count,
         hasMore: query.hasNextPage,
         isLoadingMore: query.isFetchingNextPage,
         loadMore: () => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false }),

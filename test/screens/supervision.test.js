@@ -62,7 +62,7 @@ test("Overview does not show an unchecked figure as zero", async t => {
 
 test("Overview finds the shops that are out of a product", async t => {
     const phone = await openSupervisorScreen(t, "Overview");
-    await chooseOption(phone, "Shops out of", /^Mango Juice/);
+    await chooseOption(phone, "Product", /^Mango Juice/);
     await phone.waitForText("Out on 14 Apr");
     await phone.assertAccessible();
 });

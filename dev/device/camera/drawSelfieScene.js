@@ -4,10 +4,11 @@ import { fillEllipse, fillPath, fillRectangle, SCENE_HEIGHT, SCENE_WIDTH } from 
 const SKIN = "#C68B5F";
 const SKIN_SHADE = "#AE744B";
 const HAIR = "#241A16";
+const SHIRTS = ["#1F6FB8", "#B8431F", "#2E7D5B", "#7A3FA8", "#B8861F"];
 const WHITE = "#FAFAFA";
 
-const drawTorso = context => {
-    fillPath(context, "#1F6FB8", "M40 800Q50 610 230 565H370Q550 610 560 800Z");
+const drawTorso = (context, shirtColor) => {
+    fillPath(context, shirtColor, "M40 800Q50 610 230 565H370Q550 610 560 800Z");
     fillPath(context, SKIN_SHADE, "M248 470H352V570L300 640L248 570Z");
     fillPath(context, WHITE, "M246 545L300 640L252 664L208 574Z M354 545L300 640L348 664L392 574Z");
 };
@@ -37,7 +38,10 @@ const drawFace = context => {
 export const drawSelfieScene = (context, sceneIndex) => {
     drawShelfScene(context, sceneIndex);
     fillRectangle(context, "rgba(245, 240, 230, 0.6)", [0, 0, SCENE_WIDTH, SCENE_HEIGHT]);
-    drawTorso(context);
+    if (sceneIndex % 2 === 1) {
+        fillRectangle(context, HAIR, [150, 170, 300, 440], 140);
+    }
+    drawTorso(context, SHIRTS[sceneIndex % SHIRTS.length]);
     drawHead(context);
     drawFace(context);
 };

@@ -2,9 +2,9 @@ import Notice from "../content/Notice.jsx";
 import { createRetryAction } from "./createRetryAction.js";
 import { describeError } from "./describeError.js";
 
-/** Shown above saved data when the latest request of `query` failed. */
+/** Shown above saved data when the latest request failed. ConnectionStrip covers being offline. */
 const RefreshErrorNotice = ({ query }) =>
-    query.error ? (
+    query.error && !query.error.isOffline ? (
         <Notice
             tone="warning"
             title="This may be out of date"

@@ -35,7 +35,7 @@ const SelectBox = ({
                 flex
                 variant={compact ? "body" : "bodyLarge"}
                 color={text ? "text" : "placeholder"}
-                numberOfLines={compact ? 1 : 2}
+                numberOfLines={2}
             >
                 {text ?? placeholder}
             </AppText>

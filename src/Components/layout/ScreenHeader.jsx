@@ -7,7 +7,7 @@ import AppText from "../content/AppText.jsx";
 import HeaderButton from "./HeaderButton.jsx";
 import { useIsWideWindow } from "./useIsWideWindow.js";
 
-const MAX_FONT_SCALE = 1.4;
+const MAX_FONT_SCALE = 1.25;
 
 const ScreenHeader = ({ title, subtitle, menu, close, onBack, actions }) => {
     const navigation = useNavigation();
@@ -29,7 +29,13 @@ const ScreenHeader = ({ title, subtitle, menu, close, onBack, actions }) => {
                     />
                 )}
                 <View style={styles.titles}>
-                    <AppText heading aria-level={1} variant="heading" {...textProps}>
+                    <AppText
+                        heading
+                        aria-level={1}
+                        variant="heading"
+                        {...textProps}
+                        numberOfLines={subtitle ? 1 : 2}
+                    >
                         {title}
                     </AppText>
                     {subtitle ? (

@@ -9,9 +9,25 @@ const getEffectiveTimes = day => ({
     checkOutAt: day.effectiveCheckOutAt ?? day.checkOutAt ?? null,
 });
 
+/** The server's copy of `day` may predate the upload of the photos of `record`. */
+const applyUploadedPhotos = (day, record) => {
+    const uploadedKeys = record.photos
+        .filter(photo => photo.state === "uploaded")
+        .map(photo => photo.key);
+    const isUploaded = type =>
+        uploadedKeys.includes(day[`${type}PhotoKey`]) || day[`${type}PhotoUploaded`];
+    const hasPendingPhoto = CAPTURE_TYPES.some(type => isUploaded(type) === false);
+    return {
+        ...day,
+        checkInPhotoUploaded: isUploaded("checkIn"),
+        checkOutPhotoUploaded: isUploaded("checkOut"),
+        flags: (day.flags ?? []).filter(flag => flag !== "photosPending" || hasPendingPhoto),
+    };
+};
+
 /** Adds what the phone captured to the server's copy of the day, which may be missing or older. */
 const mergeRecord = (serverDay, record, { records, user, now }) => {
-    const knownDay = serverDay ?? record.serverRow ?? {};
+    const knownDay = applyUploadedPhotos(serverDay ?? record.serverRow ?? {}, record);
     const unsentCaptures = CAPTURE_TYPES.filter(type => !knownDay[`${type}At`]).map(type =>
         pickCaptureFields(record.body, type),
     );
@@ -29,7 +45,7 @@ const mergeRecord = (serverDay, record, { records, user, now }) => {
         status: getDayStatus(times, now),
         minutesWorked: getMinutesWorked(times),
         corrections: day.corrections ?? [],
-        flags: [...new Set([...(day.flags ?? []), ...getDayTimeFlags(times)])],
+        flags: [...new Set([...day.flags, ...getDayTimeFlags(times)])],
         // Not a sum: a queued visit whose response was lost is in the server's count already.
         visitCount: Math.max(localVisits.length, day.visitCount ?? 0),
         uploadState: record.state,

@@ -34,9 +34,12 @@ const AttendanceCard = () => {
             {day ? (
                 <>
                     <DayTimes day={day} />
-                    <Row wrap justify="space-between">
+                    <Row justify="space-between">
                         <IconText icon={MapPin} variant="caption">
-                            {describeCoordinates({ lat: day.checkInLat, lng: day.checkInLng })}
+                            {day.checkInAddress ? `${day.checkInAddress}\n` : null}
+                            <AppText variant="caption" color="textSecondary">
+                                {describeCoordinates({ lat: day.checkInLat, lng: day.checkInLng })}
+                            </AppText>
                         </IconText>
                         {isOpen && (
                             <Button

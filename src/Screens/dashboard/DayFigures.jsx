@@ -4,8 +4,7 @@ import { describeCount, describeInteger } from "../../../rules/numbers.js";
 import { isFollowUpDue } from "../../../rules/plan.js";
 import { FigureCard, Grid } from "../../Components/index.js";
 import { useFollowUps } from "../../stores/followUps.js";
-import { useUser } from "../../stores/session.js";
-import { useToday, useTodayVisits } from "../../stores/today.js";
+import { useToday, useTodayAttendance, useTodayVisits } from "../../stores/today.js";
 import { useUploadCounts } from "../../stores/uploads.js";
 
 /** A list that has not loaded has an unknown count, which must not read as zero. */
@@ -14,8 +13,7 @@ const describeListCount = (list, count) =>
 
 const VisitsFigure = () => {
     const navigation = useNavigation();
-    const userId = useUser().id;
-    const today = useToday();
+    const { day } = useTodayAttendance();
     const visits = useTodayVisits();
     const auditCount = visits.filter(visit => visit.type === "audit").length;
     return (
@@ -25,7 +23,11 @@ const VisitsFigure = () => {
             value={describeInteger(visits.length)}
             label="Visits today"
             caption={describeCount(auditCount, "audit")}
-            onPress={() => navigation.navigate("AuditHistory", { userId, from: today, to: today })}
+            onPress={() =>
+                day
+                    ? navigation.navigate("AttendanceDay", { dayId: day.id })
+                    : navigation.navigate("Plan")
+            }
         />
     );
 };

@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Server } from "react-native-feather";
-import { BoundField, Button, CaptionedValue, Row } from "../../Components/index.js";
+import { AppText, BoundField, Button, CaptionedValue, Row } from "../../Components/index.js";
 
 /** A known server address is one line of text until the user chooses to change it. */
 const ServerField = ({ form }) => {
@@ -25,7 +25,14 @@ const ServerField = ({ form }) => {
     }
     return (
         <Row>
-            <CaptionedValue label="Server" value={serverUrl.replace(/^https:\/\//, "")} />
+            <CaptionedValue
+                label="Server"
+                value={
+                    <AppText variant="label" numberOfLines={1}>
+                        {serverUrl.replace(/^https:\/\//, "")}
+                    </AppText>
+                }
+            />
             <Button
                 compact
                 variant="text"

@@ -9,7 +9,7 @@ import {
     Slash,
     Tag,
 } from "react-native-feather";
-import { describeCount, describeInteger } from "../../../rules/numbers.js";
+import { describeInteger } from "../../../rules/numbers.js";
 import { FigureCard, Grid } from "../../Components/index.js";
 import { createCoverageLink, createFindingLink, createListLink } from "./reportLinks.js";
 
@@ -97,7 +97,7 @@ const listFigures = (overview, filters) => {
             icon: Flag,
             tone: "warning",
             value: describeInteger(overview.flaggedAuditCount),
-            caption: `Of ${describeCount(overview.auditCount, "audit")}, with a reason for doubt`,
+            caption: `Audits to check, out of ${describeInteger(overview.auditCount)}`,
             link: createFindingLink("Flagged audits", filters, "flagged"),
         },
         {

@@ -34,7 +34,7 @@ const OverviewSections = ({ overview, filters }) => {
                     compact
                     hideLabel
                     listName="products"
-                    label="Shops out of"
+                    label="Product"
                     placeholder="Which shops are out of…"
                     icon={Search}
                     onChange={openStockOuts}

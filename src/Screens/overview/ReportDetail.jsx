@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { CheckCircle } from "react-native-feather";
+import { describeInteger } from "../../../rules/numbers.js";
 import { joinDetails } from "../../../rules/text.js";
 import { getReportPage } from "../../Api/reports.js";
 import {
@@ -47,7 +48,14 @@ const ReportList = ({ list, filters, onOpenItem }) => {
             query={query}
             keyExtractor={getItemKey}
             renderItem={renderItem}
-            header={<AppText color="textSecondary">{list.explanation}</AppText>}
+            header={
+                <AppText color="textSecondary">
+                    {query.totalCount > 0 && (
+                        <AppText variant="bodyStrong">{`${describeInteger(query.totalCount)} in all. `}</AppText>
+                    )}
+                    {list.explanation}
+                </AppText>
+            }
             empty={query.hasMore ? null : <EmptyState icon={CheckCircle} title={list.emptyTitle} />}
         />
     );
@@ -65,7 +73,10 @@ const ReportDetail = ({ navigation, route }) => {
     return (
         <Screen
             title={title}
-            subtitle={joinDetails(describeRange(filters), scopeName)}
+            subtitle={joinDetails(
+                list.isCurrentState ? "As of now" : describeRange(filters),
+                scopeName,
+            )}
             scroll={false}
             toolbar={
                 tabs.length > 1 && (

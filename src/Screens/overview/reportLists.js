@@ -75,8 +75,9 @@ export const REPORT_LISTS = {
     },
     stockOuts: {
         path: "/reports/stock-outs",
+        isCurrentState: true,
         tone: "error",
-        explanation: "Outlets whose latest count of this product, on any date, was zero.",
+        explanation: "Outlets whose latest count of this product was zero.",
         emptyTitle: "No shop is known to be out",
         describeItem: outlet => ({
             title: outlet.outletName,

@@ -1,15 +1,17 @@
 import { StyleSheet } from "react-native";
 import { ChevronRight } from "react-native-feather";
-import { AppText, Column, Icon, Notice, Touchable } from "../../Components/index.js";
+import { AppText, Column, Icon, Notice, Pill, Touchable } from "../../Components/index.js";
 import { colors, radii, spacing } from "../../Config/theme.js";
+import { useDrafts } from "../../stores/audits.js";
 import StopNumber from "./StopNumber.jsx";
 
 /** A null `stop` means that the plan is finished. */
 const NextStop = ({ stop, onPress }) => {
+    const drafts = useDrafts();
     if (!stop) {
         return <Notice tone="success" message="You have visited every stop on today's plan." />;
     }
-    const { name, address } = stop.outlet;
+    const { id, name, address } = stop.outlet;
     return (
         <Touchable onPress={onPress} style={styles.panel}>
             <StopNumber number={stop.number} />
@@ -25,6 +27,9 @@ const NextStop = ({ stop, onPress }) => {
                         {address}
                     </AppText>
                 ) : null}
+                {drafts.some(draft => draft.outletId === id) && (
+                    <Pill tone="warning" label="Draft to finish" />
+                )}
             </Column>
             <Icon icon={ChevronRight} color={colors.brandText} />
         </Touchable>

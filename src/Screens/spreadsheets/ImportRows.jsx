@@ -33,7 +33,7 @@ const ImportRows = ({ kind, summary, header }) => {
 
     const renderRow = ({ item }) =>
         item.message ? (
-            <ListCard tone={group.tone} title={`Row ${item.row}`}>
+            <ListCard tone={group.tone} title={`Row ${item.row}`} subtitle={item.name}>
                 <AppText>{item.message}</AppText>
             </ListCard>
         ) : (

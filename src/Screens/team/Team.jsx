@@ -88,7 +88,7 @@ const Team = ({ navigation }) => {
     }, [isFocused, refetch]);
 
     return (
-        <Screen wide title="Team" subtitle={describeDate(today, "EEEE d MMMM")} scroll={false}>
+        <Screen wide title="Team" subtitle={describeDate(today, "EEEE, d MMMM")} scroll={false}>
             <QueryState
                 query={query}
                 isEmpty={team => team.items.length === 0}

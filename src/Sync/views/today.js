@@ -27,6 +27,7 @@ export const mergeDay = ({ records, serverDay, userId, date, ignoresMisdated }) 
         id,
         date,
         ...captures,
+        checkInAddress: checkInSource.checkInAddress ?? null,
         corrections: sources[0].corrections ?? [],
         uploadState: record?.state ?? "submitted",
     };

@@ -38,10 +38,22 @@ describe("merging the phone's days into the server's", () => {
         type: "attendance",
         id: "day",
         state: "queued",
+        photos: [],
         body: { ...checkIn, checkOutAt: toTimestamp("18:00") },
     };
     const mergeTwoDaysLater = (days, records) =>
         mergeDays(days, { records, user: USER, now: new Date("2027-04-04T12:00Z") }, () => true);
+
+    test("a photo uploaded after the server's copy was fetched is not pending", () => {
+        const staleDay = {
+            ...serverDay,
+            checkInPhotoKey: "key",
+            checkInPhotoUploaded: false,
+            flags: ["photosPending"],
+        };
+        const record = { ...queuedCheckOut, photos: [{ key: "key", state: "uploaded" }] };
+        assert.deepEqual(mergeTwoDaysLater([staleDay], [record])[0].flags, []);
+    });
 
     test("an unsent check-out closes the day, which is listed once", () => {
         const days = mergeTwoDaysLater([serverDay], [queuedCheckOut]);

@@ -1,6 +1,6 @@
 import { v4 as createUuid } from "uuid";
 import { createStore } from "zustand/vanilla";
-import { removeRow, updateSection, upsertRow } from "./auditForm.js";
+import { isBlankRow, removeRow, updateSection, upsertRow } from "./auditForm.js";
 import { findInvalidRow, findInvalidStepIndex } from "./validation.js";
 import { REVIEW_STEP_INDEX, WIZARD_STEPS } from "./wizardSteps.js";
 
@@ -26,6 +26,11 @@ const createEditActions = (set, get) => {
         /** The earlier price becomes a hint, so an unchecked price is never reported as today's. */
         copyCompetitorLines: lines => {
             let form = get().form;
+            for (const row of Object.values(form.competitors)) {
+                if (isBlankRow("competitors", row)) {
+                    form = removeRow(form, "competitors", row.id);
+                }
+            }
             for (const { brand, product, price } of lines) {
                 const row = { id: createUuid(), brand, product, lastPrice: price };
                 form = upsertRow(form, "competitors", row);

@@ -10,7 +10,7 @@ import {
     Row,
     Segmented,
 } from "../../../Components/index.js";
-
+import { useToday } from "../../../stores/today.js";
 import AuditPhotoSlot from "../fields/AuditPhotoSlot.jsx";
 import NumberField from "../fields/NumberField.jsx";
 import RemovableCard from "../fields/RemovableCard.jsx";
@@ -25,6 +25,7 @@ const REASON_OPTIONS = Object.entries(DAMAGE_REASON_LABELS).map(([value, label])
 
 const DamageCard = ({ rowId }) => {
     const { values, updateValues, bindField } = useFormRow("damages", { id: rowId });
+    const today = useToday();
     // The date field is hidden for damaged stock, so its value must not be submitted.
     const changeReason = reason =>
         updateValues({ reason, expiryDate: reason === "expired" ? values.expiryDate : null });
@@ -42,7 +43,15 @@ const DamageCard = ({ rowId }) => {
                 />
             </Row>
             {values.reason === "expired" && (
-                <DateField label="Expiry date" {...bindField("expiryDate")} />
+                <DateField
+                    label="Expiry date"
+                    hint={
+                        values.expiryDate > today
+                            ? "This date has not passed yet. Check the pack."
+                            : undefined
+                    }
+                    {...bindField("expiryDate")}
+                />
             )}
             <AuditPhotoSlot label="Damage photo" {...bindField("photoKey")} />
         </RemovableCard>

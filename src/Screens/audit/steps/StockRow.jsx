@@ -47,7 +47,7 @@ const StockRow = ({ product, lastLine, shelfInputs, onComplete }) => {
     const shelfInputRef = useRef(null);
     const storeInputRef = useRef(null);
     const isMarkedOut = isOutOfStock(ROW_PARSERS.stock(values));
-    const error = errors.shelfQty ?? errors.storeQty;
+    const error = [...new Set([errors.shelfQty, errors.storeQty])].filter(Boolean).join(" ");
 
     useLayoutEffect(() => {
         const inputs = [shelfInputRef.current, storeInputRef.current];

@@ -23,9 +23,16 @@ import { buildComparisonItems } from "./comparisonItems.js";
 import ComparisonRow, { VALUE_COLUMN_WIDTH } from "./ComparisonRow.jsx";
 
 const INITIAL_ITEM_COUNT = 5;
+// The column headings do not scroll, so large text there would leave no room for the rows.
+const HEADING_TEXT_PROPS = {
+    variant: "caption",
+    color: "textSecondary",
+    numberOfLines: 1,
+    maxFontSizeMultiplier: 1.1,
+};
 
 const FILTER_OPTIONS = [
-    { value: false, label: "Everything" },
+    { value: false, label: "All rows" },
     { value: true, label: "Changes only" },
 ];
 
@@ -37,16 +44,18 @@ const ColumnHeading = ({ label, audit }) => {
             onPress={() => navigation.push("AuditDetail", { auditId: audit.id })}
             style={styles.columnHeading}
         >
-            <AppText variant="caption" color="textSecondary">
-                {label}
-            </AppText>
-            <AppText variant="captionStrong" color="brandText">
+            <AppText {...HEADING_TEXT_PROPS}>{label}</AppText>
+            <AppText
+                {...HEADING_TEXT_PROPS}
+                variant="captionStrong"
+                color="brandText"
+                numberOfLines={2}
+            >
                 {describeDate(audit.date)}
             </AppText>
             <AppText
-                variant="caption"
-                color="textSecondary"
-                numberOfLines={1}
+                {...HEADING_TEXT_PROPS}
+                numberOfLines={2}
             >{`${getCaptureTime(audit.startedAt)} · ${audit.userName}`}</AppText>
         </Touchable>
     );
