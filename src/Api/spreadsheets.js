@@ -13,11 +13,18 @@ export const postImport = (api, { kind, file, encoding, columns, dryRun }) => {
 };
 
 /** Downloads an export and opens the system share sheet of `documents` with it. */
-export const shareExport = (api, documents, { kind, format, filters = {} }) =>
-    api.runAuthorized(`/exports/${kind}.${format}`, filters, request =>
-        documents.shareDownload({
-            ...request,
-            fileName: getExportFileName(kind, format, filters),
-            mimeType: EXPORT_MIME_TYPES[format],
-        }),
-    );
+export const shareExport = async (api, documents, { kind, format, filters = {} }) => {
+    const file = {
+        fileName: getExportFileName(kind, format, filters),
+        mimeType: EXPORT_MIME_TYPES[format],
+    };
+    try {
+        await api.runAuthorized(`/exports/${kind}.${format}`, filters, request =>
+            documents.shareDownload({ ...request, ...file }),
+        );
+    } catch (shareError) {
+        // A native download error does not identify a lost connection; an API error does.
+        await api.verifySession();
+        throw shareError;
+    }
+};

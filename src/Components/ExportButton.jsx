@@ -51,15 +51,7 @@ const ExportSheet = ({ kinds, filters, onClose }) => {
     const [kind, setKind] = useState(kinds[0]);
     const [format, setFormat] = useState("xlsx");
 
-    const shareFile = async () => {
-        try {
-            await shareExport(api, documents, { kind, format, filters });
-        } catch (shareError) {
-            // A native download error does not identify a lost connection; an API error does.
-            await api.verifySession();
-            throw shareError;
-        }
-    };
+    const shareFile = () => shareExport(api, documents, { kind, format, filters });
     // The sheet stays open on success. iOS reports success while its share sheet is still being
     // dismissed, and unmounting a Modal during that transition can freeze the app.
     const { mutate, isPending, error } = useMutation({ mutationFn: shareFile });

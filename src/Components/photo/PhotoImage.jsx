@@ -26,7 +26,7 @@ const PhotoPlaceholder = ({ status, label, style }) => {
         >
             <Icon icon={icon} />
             {hasCaption && status !== "loading" && (
-                <AppText variant="caption" color="textSecondary" align="center">
+                <AppText aria-hidden variant="caption" color="textSecondary" align="center">
                     {caption}
                 </AppText>
             )}
