@@ -76,13 +76,16 @@ const AUDIT_COLUMNS = [
 ];
 
 const selectFromAudit = column => ({ ...column, getValue: row => column.getValue(row.audit) });
+const selectFromLine = column => ({ ...column, getValue: row => column.getValue(row.line) });
 
 const STOCK_COLUMNS = [
     ...[DATE_COLUMN, createTimeColumn("Time", "startedAt"), ...VISIT_COLUMNS].map(selectFromAudit),
-    createWideColumn("Product", "productName"),
-    createColumn("SKU", "productSku", 16),
-    createColumn("Shelf quantity", "shelfQty"),
-    createColumn("Back-store quantity", "storeQty"),
+    ...[
+        createWideColumn("Product", "productName"),
+        createColumn("SKU", "productSku", 16),
+        createColumn("Shelf quantity", "shelfQty"),
+        createColumn("Back-store quantity", "storeQty"),
+    ].map(selectFromLine),
     selectFromAudit(createWideColumn("Audit ID", "id")),
 ];
 
@@ -100,7 +103,7 @@ const iterateAuditDetails = ({ database, caller, filters }) =>
 
 function* iterateStockLines(source) {
     for (const audit of iterateAuditDetails(source)) {
-        yield* audit.stock.map(line => ({ ...line, audit }));
+        yield* audit.stock.map(line => ({ audit, line }));
     }
 }
 

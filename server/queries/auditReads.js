@@ -55,15 +55,15 @@ export const createCatalogue = database => ({
 
 const toAuditDetail = (row, { getProduct, getCampaign }) => {
     const pendingPhotoKeys = listPendingPhotoKeys(row);
-    const addProduct = ({ productPk, ...fields }) => {
-        const { id, name, sku, ours } = getProduct(productPk);
-        return {
-            productId: id,
-            productName: name,
-            productSku: sku,
-            productOurs: Boolean(ours),
-            ...fields,
-        };
+    // Assigns in place, because an export passes millions of lines. JSON omits an undefined value.
+    const addProduct = line => {
+        const { id, name, sku, ours } = getProduct(line.productPk);
+        line.productPk = undefined;
+        line.productId = id;
+        line.productName = name;
+        line.productSku = sku;
+        line.productOurs = Boolean(ours);
+        return line;
     };
     const addCampaign = ({ campaignPk, ...fields }) => {
         const { id, name } = getCampaign(campaignPk);
