@@ -2,7 +2,7 @@
 import { mkdir, writeFile } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
-import { colors } from "../src/Config/theme.js";
+import { buildIconSvg, buildSvg, MARK } from "../src/Config/logo.js";
 
 const PROJECT_DIRECTORY = path.resolve(import.meta.dirname, "..");
 const ANDROID_RESOURCES = "android/app/src/main/res";
@@ -10,30 +10,12 @@ const IOS_ASSETS = "ios/Shelftrail/Images.xcassets";
 const ANDROID_DENSITIES = { mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4 };
 const IOS_SCALES = [2, 3];
 
-const MARK_SIZE = 64;
 const LEGACY_ICON_DP = 48;
 const ADAPTIVE_ICON_DP = 108;
 const LAUNCH_LOGO_POINTS = 128;
 const APP_STORE_ICON_PIXELS = 1024;
 // Launchers crop an adaptive icon to its central 66 dp.
 const ADAPTIVE_ICON_PADDING = 20;
-
-// The shapes of src/Components/content/Logo.jsx.
-const MARK = `<rect x="12" y="27" width="8" height="14" rx="2" fill="${colors.brandTint}"/>
-<rect x="23" y="20" width="8" height="21" rx="2" fill="${colors.brandTint}"/>
-<path fill="${colors.onBrand}" fill-rule="evenodd" d="M44 14a9 9 0 0 0-9 9c0 7 9 18 9 18s9-11 9-18a9 9 0 0 0-9-9zm0 5.5a3.5 3.5 0 1 1 0 7 3.5 3.5 0 0 1 0-7z"/>
-<rect x="10" y="44" width="44" height="5" rx="2.5" fill="${colors.onBrand}"/>`;
-
-const buildSvg = (content, padding = 0) => {
-    const size = MARK_SIZE + 2 * padding;
-    const viewBox = `${-padding} ${-padding} ${size} ${size}`;
-    return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox}">\n${content}\n</svg>\n`;
-};
-
-const buildIconSvg = cornerRadius =>
-    buildSvg(
-        `<rect width="${MARK_SIZE}" height="${MARK_SIZE}" rx="${cornerRadius}" fill="${colors.brand}"/>\n${MARK}`,
-    );
 
 const renderPng = (svg, sizePixels) => sharp(Buffer.from(svg)).resize(sizePixels).png();
 

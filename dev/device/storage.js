@@ -1,4 +1,4 @@
-import { del, delMany, get, getMany, keys, set, setMany } from "idb-keyval";
+import { delMany, get, getMany, keys, set, setMany } from "idb-keyval";
 import { assertFreeSpace, openDatabase } from "./databases.js";
 
 const database = openDatabase("storage");
@@ -9,7 +9,6 @@ export const storage = {
         assertFreeSpace();
         await set(key, value, database);
     },
-    removeItem: key => del(key, database),
     getAllKeys: () => keys(database),
     getMany: async requestedKeys => {
         const values = await getMany(requestedKeys, database);

@@ -4,15 +4,15 @@ import { planImport } from "./planImport.js";
 const MAX_LISTED_CHANGE_COUNT = 500;
 
 const writePlan = (database, plan, { kind, caller, date }) => {
-    const change = { orgPk: caller.orgPk, date };
+    const writeContext = { orgPk: caller.orgPk, date };
     for (const distributor of plan.newDistributors) {
-        insertTerritoryItem(database, "distributors", change, distributor);
+        insertTerritoryItem(database, "distributors", writeContext, distributor);
     }
     for (const { pk, values } of plan.changes) {
         if (pk) {
-            updateTerritoryItem(database, kind, change, pk, values);
+            updateTerritoryItem(database, kind, writeContext, pk, values);
         } else {
-            insertTerritoryItem(database, kind, change, values);
+            insertTerritoryItem(database, kind, writeContext, values);
         }
     }
 };

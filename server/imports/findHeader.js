@@ -5,7 +5,7 @@ import { foldText } from "../../rules/text.js";
 export const HEADER_SEARCH_ROW_COUNT = 30;
 const MAX_HEADER_LENGTH = 200;
 
-export const normalizeHeader = text =>
+const normalizeHeader = text =>
     foldText(text.slice(0, MAX_HEADER_LENGTH)).replace(/[^\p{L}\p{M}\p{N}]/gu, "");
 
 /** Returns the column index of each field. `chosenColumns` (field to header, or null) wins. */

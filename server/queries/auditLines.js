@@ -65,7 +65,7 @@ const LINE_FORMATS = {
     },
 };
 
-export const LINE_LIST_NAMES = Object.keys(LINE_FORMATS);
+const LINE_LIST_NAMES = Object.keys(LINE_FORMATS);
 
 // An id never changes its pk and territory rows are never removed, so entries cannot go stale.
 const referenceCaches = new WeakMap();

@@ -1,9 +1,9 @@
-export const createRecord = (api, resource, values) => api.post(`/${resource}`, values);
+export const createTerritoryItem = (api, resource, values) => api.post(`/${resource}`, values);
 
-export const updateRecord = (api, resource, id, changes) =>
+export const updateTerritoryItem = (api, resource, id, changes) =>
     api.patch(`/${resource}/${id}`, changes);
 
-export const deleteRecord = (api, resource, id) => api.delete(`/${resource}/${id}`);
+export const deleteTerritoryItem = (api, resource, id) => api.delete(`/${resource}/${id}`);
 
 export const assignOutlets = (api, outletIds, userId) =>
     api.post("/outlets/assign", { outletIds, userId });

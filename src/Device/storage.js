@@ -31,7 +31,6 @@ const removeMany = async keys => {
 export const storage = {
     getItem: key => database.getItem(key),
     setItem: (key, value) => database.setItem(key, value),
-    removeItem: key => database.removeItem(key),
     getAllKeys: () => database.getAllKeys(),
     getMany,
     setMany: valuesByKey => database.setMany(valuesByKey),

@@ -8,7 +8,7 @@ const storageCases = [
         run: async ({ device: { storage } }) => {
             await storage.setItem("kept", "দোকান");
             await storage.setItem("removed", "value");
-            await storage.removeItem("removed");
+            await storage.removeMany(["removed"]);
             return [await storage.getItem("kept"), await storage.getItem("removed")];
         },
         expected: ["দোকান", null],

@@ -1,6 +1,6 @@
 import { MapPin } from "react-native-feather";
 import { describeCoordinates, describeDistance, getDistanceMeters } from "../../../rules/geo.js";
-import { updateRecord } from "../../Api/territory.js";
+import { updateTerritoryItem } from "../../Api/territory.js";
 import { Button, confirmAction, showToast } from "../../Components/index.js";
 import { useList, useRefreshLists } from "../../stores/lists.js";
 import { useApi } from "../../stores/session.js";
@@ -33,7 +33,10 @@ const SetOutletPositionButton = ({ audit }) => {
             confirmLabel: "Set pin",
         });
         if (isConfirmed) {
-            await updateRecord(api, "outlets", outlet.id, { lat: audit.lat, lng: audit.lng });
+            await updateTerritoryItem(api, "outlets", outlet.id, {
+                lat: audit.lat,
+                lng: audit.lng,
+            });
             await refreshLists();
             showToast("Outlet pin updated");
         }

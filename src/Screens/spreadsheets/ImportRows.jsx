@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { IMPORT_KINDS } from "../../../rules/imports.js";
 import { describeInteger } from "../../../rules/numbers.js";
+import { joinDetails } from "../../../rules/text.js";
 import { AppText, ChipGroup, Column, List, ListCard } from "../../Components/index.js";
 
 const REFERENCE_LABELS = { distributorId: "Distributor", assignedUserId: "Rep" };
@@ -21,7 +22,7 @@ const describeChange = (kind, { row, changedFields, clearedFields }) => {
         const label = REFERENCE_LABELS[field] ?? IMPORT_KINDS[kind].fields[field].label;
         return clearedFields.includes(field) ? `${label} (cleared)` : label;
     });
-    return [`Row ${row}`, labels.join(", ")].filter(Boolean).join(" · ");
+    return joinDetails(`Row ${row}`, labels.join(", "));
 };
 
 /** Lists the skipped, updated and new rows of `summary` below `header`. */

@@ -1,7 +1,11 @@
 import { memo, useState } from "react";
 import { Trash2 } from "react-native-feather";
 import { v4 as createUuid } from "uuid";
-import { createRecord, deleteRecord, updateRecord } from "../../../Api/territory.js";
+import {
+    createTerritoryItem,
+    deleteTerritoryItem,
+    updateTerritoryItem,
+} from "../../../Api/territory.js";
 import {
     BoundField,
     Button,
@@ -60,13 +64,13 @@ const RecordEditor = ({ definition, record }) => {
     const saveRecord = async values => {
         if (record) {
             await sendWrite(
-                updateRecord,
+                updateTerritoryItem,
                 resource,
                 record.id,
                 getChangedValues(originalRecord, values),
             );
         } else {
-            await sendWrite(createRecord, resource, { ...values, newId: newRecordId });
+            await sendWrite(createTerritoryItem, resource, { ...values, newId: newRecordId });
         }
         exitForm(`Saved ${values.name}`);
     };
@@ -81,7 +85,7 @@ const RecordEditor = ({ definition, record }) => {
             destructive: true,
         });
         if (isConfirmed) {
-            await sendWrite(deleteRecord, resource, record.id);
+            await sendWrite(deleteTerritoryItem, resource, record.id);
             exitForm(`${isArchived ? "Archived" : "Deleted"} ${record.name}`);
         }
     };
