@@ -1,6 +1,6 @@
 import { addDaysToDate, parseLocalDate } from "../../rules/dates.js";
 import { insertOrganisation } from "../../server/queries/organisations.js";
-import { insertTerritoryItem } from "../../server/queries/territoryWrites.js";
+import { insertTerritoryItems } from "../../server/queries/territoryWrites.js";
 import { insertUser } from "../../server/queries/users.js";
 import { generateTerritory } from "./generateTerritory.js";
 
@@ -26,7 +26,7 @@ export const seedOrganisation = (database, options) => {
     const territory = generateTerritory({ ...options, reps });
     const writeContext = { orgPk: organisation.pk, date: foundingDate };
     for (const [resource, items] of Object.entries(territory)) {
-        items.forEach(item => insertTerritoryItem(database, resource, writeContext, item));
+        insertTerritoryItems(database, resource, writeContext, items);
     }
     return { supervisor: users.find(user => user.role === "supervisor"), reps, territory };
 };

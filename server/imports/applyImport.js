@@ -1,20 +1,16 @@
-import { insertTerritoryItem, updateTerritoryItem } from "../queries/territoryWrites.js";
+import { insertTerritoryItems, updateTerritoryItem } from "../queries/territoryWrites.js";
 import { planImport } from "./planImport.js";
 
 const MAX_LISTED_CHANGE_COUNT = 500;
 
 const writePlan = (database, plan, { kind, caller, date }) => {
     const writeContext = { orgPk: caller.orgPk, date };
-    for (const distributor of plan.newDistributors) {
-        insertTerritoryItem(database, "distributors", writeContext, distributor);
+    insertTerritoryItems(database, "distributors", writeContext, plan.newDistributors);
+    for (const { pk, values } of plan.changes.filter(change => change.pk)) {
+        updateTerritoryItem(database, kind, writeContext, pk, values);
     }
-    for (const { pk, values } of plan.changes) {
-        if (pk) {
-            updateTerritoryItem(database, kind, writeContext, pk, values);
-        } else {
-            insertTerritoryItem(database, kind, writeContext, values);
-        }
-    }
+    const newValues = plan.changes.filter(change => !change.pk).map(change => change.values);
+    insertTerritoryItems(database, kind, writeContext, newValues);
 };
 
 const listClearedFields = ({ values, changedFields = [] }) =>

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from "node:util";
+import { z } from "zod";
 import { IMPORT_KINDS } from "../../rules/imports.js";
 import { territorySchemas } from "../../rules/territory.js";
 import { toUniqueKey } from "../queries/territoryDefinitions.js";
@@ -16,8 +17,8 @@ const assertRequiredFields = (kind, values) => {
     }
 };
 
-const validateRecord = (kind, values) => {
-    const { data, error } = territorySchemas[kind].safeParse(values);
+const validateRecord = (kind, schema, values) => {
+    const { data, error } = schema.safeParse(values);
     if (error) {
         const [{ path, message }] = error.issues;
         throw new RowProblem(`${IMPORT_KINDS[kind].fields[path[0]].label}: ${message}`);
@@ -73,6 +74,7 @@ export const planImport = (database, file, { kind, caller }) => {
     const matcher = createRecordMatcher(kind, listAllTerritoryItems(database, kind, caller));
     const { resolveReferences, listNewDistributors } = createReferenceResolver(database, caller);
     const assertNotDuplicate = createDuplicateCheck(kind);
+    const schema = z.compile(territorySchemas[kind]);
     const matchedPks = new Set();
     const problems = [];
 
@@ -88,6 +90,7 @@ export const planImport = (database, file, { kind, caller }) => {
         const code = rowValues[codeField] || stored?.item[codeField];
         const values = validateRecord(
             kind,
+            schema,
             stored ? { ...stored.item, ...rowValues, [codeField]: code } : rowValues,
         );
         assertNotDuplicate({ rowNumber, rowValues, isStored: Boolean(stored) });

@@ -7,12 +7,13 @@ const OUTLET_STATE_COLUMNS = `
     outlets.org_pk, outlets.pk, outlets.assigned_user_pk, outlets.distributor_pk,
     outlets.weekday_mask`;
 
-/** Records a new outlet's state as current from `date`. */
-export const startOutletHistory = (database, outletPk, date) =>
+/** Records the state of new outlets as current from `date`. */
+export const startOutletHistory = (database, outletPks, date) =>
     getStatement(
         database,
-        `${INSERT_HISTORY} SELECT ${OUTLET_STATE_COLUMNS}, ? FROM outlets WHERE pk = ?`,
-    ).run(date, outletPk);
+        `${INSERT_HISTORY} SELECT ${OUTLET_STATE_COLUMNS}, ?
+        FROM json_each(?) AS keys CROSS JOIN outlets ON outlets.pk = keys.value`,
+    ).run(date, JSON.stringify(outletPks));
 
 const findOutdatedHistoryPks = (database, outletPks) =>
     getStatement(

@@ -1,6 +1,6 @@
 // `writeContext` is {orgPk, date}: the organisation that is written to, and the date from which the
 // write counts in the outlet history. `values` is the output of the resource's schema. These
-// functions run inside the caller's transaction, and throw an ApiError before they write.
+// functions run inside the caller's transaction, which must roll back when one throws.
 import { randomUUID } from "node:crypto";
 import { buildSearchText } from "../../rules/text.js";
 import { getStatement } from "../database/connection.js";
@@ -18,7 +18,7 @@ const WRITABLE_FIELDS = mapTerritoryDefinitions((_resource, { fields }) =>
     fields.filter(({ readOnly }) => !readOnly),
 );
 
-// The column order matches the result of `buildColumnValues`.
+// The column order is that of `buildColumnValues`, then the revision.
 const WRITE_SQL = mapTerritoryDefinitions((resource, { uniqueField }) => {
     const columns = [
         ...WRITABLE_FIELDS[resource].map(({ column }) => column),
@@ -73,27 +73,41 @@ const buildColumnValues = (database, resource, { orgPk, pk }, values) => {
     if (uniqueField) {
         columnValues.push(code ? getAvailableKey(database, resource, { orgPk, pk }, code) : null);
     }
-    columnValues.push(buildSearchText(values.name, code), allocateRevision(database, orgPk));
+    columnValues.push(buildSearchText(values.name, code));
     return columnValues;
 };
 
-export const insertTerritoryItem = (database, resource, { orgPk, date }, values) => {
-    const id = values.id ?? randomUUID();
-    const columnValues = buildColumnValues(database, resource, { orgPk, pk: null }, values);
-    const pk = getStatement(database, WRITE_SQL[resource].insert).run(
-        columnValues,
-        id,
-        orgPk,
-    ).lastInsertRowid;
+/** Inserts one item for each of `valuesList` and returns their `{pk, id}` in the same order. */
+export const insertTerritoryItems = (database, resource, { orgPk, date }, valuesList) => {
+    const firstRevision = allocateRevision(database, orgPk, valuesList.length);
+    const insertStatement = getStatement(database, WRITE_SQL[resource].insert);
+    const keys = valuesList.map((values, index) => {
+        const id = values.id ?? randomUUID();
+        const columnValues = buildColumnValues(database, resource, { orgPk, pk: null }, values);
+        const result = insertStatement.run(columnValues, firstRevision + index, id, orgPk);
+        return { pk: result.lastInsertRowid, id };
+    });
     if (resource === "outlets") {
-        startOutletHistory(database, pk, date);
+        startOutletHistory(
+            database,
+            keys.map(({ pk }) => pk),
+            date,
+        );
     }
-    return { pk, id };
+    return keys;
 };
+
+export const insertTerritoryItem = (database, resource, writeContext, values) =>
+    insertTerritoryItems(database, resource, writeContext, [values])[0];
 
 export const updateTerritoryItem = (database, resource, { orgPk, date }, pk, values) => {
     const columnValues = buildColumnValues(database, resource, { orgPk, pk }, values);
-    getStatement(database, WRITE_SQL[resource].update).run(columnValues, pk, orgPk);
+    getStatement(database, WRITE_SQL[resource].update).run(
+        columnValues,
+        allocateRevision(database, orgPk),
+        pk,
+        orgPk,
+    );
     if (resource === "outlets") {
         updateOutletHistory(database, [pk], date);
     }
