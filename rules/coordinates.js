@@ -43,6 +43,10 @@ const parseAngle = (text, axis) => {
     return sign * (degrees + minutes / 60 + seconds / 3600);
 };
 
+// Nearly every imported coordinate is a plain decimal, which needs no normalization.
+const parseAngleText = (text, axis) =>
+    /^-?\d+\.\d+$/.test(text) ? Number(text) : parseAngle(normalizeSymbols(text), axis);
+
 const findAngleError = (text, degrees, axis) => {
     if (Number.isNaN(degrees)) {
         return `${axis.label} "${text.trim()}" is not a coordinate. Write it like 23.7806.`;
@@ -62,8 +66,8 @@ export const parseCoordinates = (latText, lngText) => {
     if (blankCount === 1) {
         return { error: "Give both latitude and longitude, or neither." };
     }
-    const lat = parseAngle(normalizeSymbols(latText), AXES.lat);
-    const lng = parseAngle(normalizeSymbols(lngText), AXES.lng);
+    const lat = parseAngleText(latText, AXES.lat);
+    const lng = parseAngleText(lngText, AXES.lng);
     const error = findAngleError(latText, lat, AXES.lat) ?? findAngleError(lngText, lng, AXES.lng);
     if (error) {
         return { error };

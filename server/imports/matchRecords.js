@@ -48,6 +48,7 @@ export const createRecordMatcher = (kind, records) => {
     // A distributor that an outlet row created has its name as a provisional code.
     const lacksCode = ({ item }) =>
         !item[codeField] || (kind === "distributors" && item.code === item.name);
+    const hasOnlyCodedRecords = !records.some(lacksCode);
 
     return {
         findByCodeOrName: text =>
@@ -59,6 +60,9 @@ export const createRecordMatcher = (kind, records) => {
          */
         findForRow: (values, matchedPks) => {
             const code = values[codeField];
+            if (code && hasOnlyCodedRecords) {
+                return findByCode(code);
+            }
             const isAvailable = record =>
                 !matchedPks.has(record.pk) && (!code || lacksCode(record));
             return (

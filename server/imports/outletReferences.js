@@ -38,8 +38,14 @@ export const createReferenceResolver = (database, caller) => {
         return newDistributorsByName.get(key);
     };
 
-    const getDistributorId = text =>
-        (distributors.findByCodeOrName(text)?.item ?? getNewDistributor(text)).id;
+    const distributorIdByText = new Map();
+    const getDistributorId = text => {
+        if (!distributorIdByText.has(text)) {
+            const { id } = distributors.findByCodeOrName(text)?.item ?? getNewDistributor(text);
+            distributorIdByText.set(text, id);
+        }
+        return distributorIdByText.get(text);
+    };
 
     return {
         resolveReferences: ({ rep, distributor }) => {

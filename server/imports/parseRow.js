@@ -40,7 +40,8 @@ const assertRowAligned = (row, header) => {
 export const parseRow = (row, header, kind) => {
     assertRowAligned(row, header);
     const values = {};
-    for (const [field, index] of Object.entries(header.indexByField)) {
+    for (const field in header.indexByField) {
+        const index = header.indexByField[field];
         // A coordinate displayed with two decimals is up to 500 m from the stored one.
         const exactNumber = field === "lat" || field === "lng" ? row.numbers?.[index] : undefined;
         values[field] = String(exactNumber ?? row.cells[index] ?? "");

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 import { z } from "zod";
 import { IMPORT_KINDS } from "../../rules/imports.js";
+import { MAX_NAME_LENGTH } from "../../rules/limits.js";
 import { territorySchemas } from "../../rules/territory.js";
 import { toUniqueKey } from "../queries/territoryDefinitions.js";
 import { listAllTerritoryItems } from "../queries/territoryReads.js";
@@ -60,7 +61,7 @@ const mapValidRows = (rows, mapRow, problems) =>
             if (!(error instanceof RowProblem)) {
                 throw error;
             }
-            problems.push({ row: row.rowNumber, name: row.name, message: error.message });
+            problems.push({ row: row.rowNumber, cells: row.cells, message: error.message });
             return [];
         }
     });
@@ -82,7 +83,7 @@ export const planImport = (database, file, { kind, caller }) => {
         const rowValues = parseRow(row, file.header, kind);
         assertRequiredFields(kind, rowValues);
         Object.assign(rowValues, resolveReferences(rowValues));
-        return { rowNumber: row.rowNumber, name: row.name, rowValues };
+        return { rowNumber: row.rowNumber, cells: row.cells, rowValues };
     };
 
     const planRow = ({ rowNumber, rowValues }) => {
@@ -115,7 +116,13 @@ export const planImport = (database, file, { kind, caller }) => {
     const changes = plannedRows.filter(row => row.changedFields?.length !== 0);
     return {
         changes: changes.sort((a, b) => a.rowNumber - b.rowNumber),
-        problems: problems.sort((a, b) => a.row - b.row),
+        problems: problems
+            .sort((a, b) => a.row - b.row)
+            .map(({ row, cells, message }) => ({
+                row,
+                name: cells[file.header.indexByField.name]?.slice(0, MAX_NAME_LENGTH),
+                message,
+            })),
         unchangedCount: plannedRows.length - changes.length,
         newDistributors: listNewDistributors(changes),
     };

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_ROW_COUNT, MAX_NAME_LENGTH } from "../../rules/limits.js";
+import { MAX_IMPORT_ROW_COUNT } from "../../rules/limits.js";
 import { ApiError } from "../errors.js";
 import { findColumnError, findHeader } from "./findHeader.js";
 import { createFormatError, createRowLimitError } from "./importErrors.js";
@@ -48,12 +48,7 @@ export const readImportFile = async (bytes, options) => {
     if (columnError) {
         throw Object.assign(new ApiError("columns", columnError), { details: layout });
     }
-    const rows = header.table.rows
-        .filter(row => row.rowNumber > header.row.rowNumber)
-        .map(row => ({
-            ...row,
-            name: row.cells[header.indexByField.name]?.slice(0, MAX_NAME_LENGTH),
-        }));
+    const rows = header.table.rows.filter(row => row.rowNumber > header.row.rowNumber);
     if (rows.length === 0) {
         throw new ApiError("empty", "This file has a header but no rows below it.");
     }
