@@ -28,7 +28,7 @@ const validateRecord = (kind, schema, values) => {
 };
 
 /** Returns a function that throws for a row that means the same record as one checked before. */
-const createDuplicateCheck = kind => {
+const createDuplicateCheck = (kind, { comparesNames }) => {
     const { noun, codeField, fields } = IMPORT_KINDS[kind];
     const rowNumberByCode = new Map();
     const rowNumberByNameAndAddress = new Map();
@@ -41,7 +41,7 @@ const createDuplicateCheck = kind => {
                 `${fields[codeField].label} ${code} is already in row ${rowNumberByCode.get(codeKey)}.`,
             );
         }
-        const nameAndAddress = getNameAndAddressKey(rowValues);
+        const nameAndAddress = comparesNames ? getNameAndAddressKey(rowValues) : null;
         if (!code && !isStored && rowNumberByNameAndAddress.has(nameAndAddress)) {
             throw new RowProblem(
                 `This is the same ${noun} as row ${rowNumberByNameAndAddress.get(nameAndAddress)}.`,
@@ -74,7 +74,6 @@ export const planImport = (database, file, { kind, caller }) => {
     const { codeField } = IMPORT_KINDS[kind];
     const matcher = createRecordMatcher(kind, listAllTerritoryItems(database, kind, caller));
     const { resolveReferences, listNewDistributors } = createReferenceResolver(database, caller);
-    const assertNotDuplicate = createDuplicateCheck(kind);
     const schema = z.compile(territorySchemas[kind]);
     const matchedPks = new Set();
     const problems = [];
@@ -85,6 +84,10 @@ export const planImport = (database, file, { kind, caller }) => {
         Object.assign(rowValues, resolveReferences(rowValues));
         return { rowNumber: row.rowNumber, cells: row.cells, rowValues };
     };
+
+    const rows = mapValidRows(file.rows, readRow, problems);
+    const hasCode = row => Boolean(row.rowValues[codeField]);
+    const assertNotDuplicate = createDuplicateCheck(kind, { comparesNames: !rows.every(hasCode) });
 
     const planRow = ({ rowNumber, rowValues }) => {
         const stored = matcher.findForRow(rowValues, matchedPks);
@@ -105,9 +108,7 @@ export const planImport = (database, file, { kind, caller }) => {
         return { rowNumber, values, pk: stored.pk, changedFields };
     };
 
-    const rows = mapValidRows(file.rows, readRow, problems);
     // Rows with a code are matched first, so the result does not depend on the order of the file.
-    const hasCode = row => Boolean(row.rowValues[codeField]);
     const plannedRows = mapValidRows(
         [...rows.filter(hasCode), ...rows.filter(row => !hasCode(row))],
         planRow,
