@@ -1,5 +1,6 @@
 import { isUtf8 } from "node:buffer";
-import { CsvError, parse } from "csv-parse/sync";
+import { Readable } from "node:stream";
+import { CsvError, parse } from "csv-parse";
 import iconv from "iconv-lite";
 import { MAX_IMPORT_ROW_COUNT, MAX_SHEET_ROW_COUNT } from "../../rules/limits.js";
 import { ApiError } from "../errors.js";
@@ -9,6 +10,7 @@ import { createFormatError, createRowLimitError } from "./importErrors.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const SEPARATOR_LINE_PATTERN = /^"?sep=(.)"?[,;\t]*(\r\n|\n|\r)/i;
+const CHUNK_BYTES = 64 * 1024;
 const MAX_ROW_LENGTH = 64 * 1024;
 
 const decodeText = (bytes, encoding) => {
@@ -35,7 +37,14 @@ const createQuoteError = rowNumber =>
 const hasUnclosedQuote = ({ record, raw }) =>
     record.some(cell => cell.startsWith('"') && /[\r\n]/.test(cell)) && !raw.includes('"""');
 
-const parseRows = (text, parserOptions) => {
+function* iterateChunks(text) {
+    const bytes = Buffer.from(text);
+    for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTES) {
+        yield bytes.subarray(offset, offset + CHUNK_BYTES);
+    }
+}
+
+const parseRows = async (text, parserOptions) => {
     const rows = [];
     let rowNumber = 0;
     const addRow = ({ record, raw }) => {
@@ -56,18 +65,20 @@ const parseRows = (text, parserOptions) => {
         return null;
     };
     try {
-        parse(text, {
+        const parser = parse({
             record_delimiter: ["\r\n", "\n", "\r"],
             relax_column_count: true,
             relax_quotes: true,
             raw: true,
             max_record_size: MAX_ROW_LENGTH,
-            on_record: addRow,
             ...parserOptions,
         });
+        for await (const entry of Readable.from(iterateChunks(text)).pipe(parser)) {
+            addRow(entry);
+        }
     } catch (error) {
         if (error instanceof CsvError) {
-            throw createQuoteError(rowNumber + 1);
+            throw createQuoteError(error.records + 1);
         }
         throw error;
     }
@@ -75,17 +86,19 @@ const parseRows = (text, parserOptions) => {
 };
 
 /** Returns the delimiter under which the top of `text` has the most recognisable header. */
-const findDelimiter = (text, options) => {
+const findDelimiter = async (text, options) => {
     const sample = text.trimStart().slice(0, MAX_ROW_LENGTH / 8);
-    const tables = DELIMITERS.map(delimiter => ({
-        delimiter,
-        rows: parseRows(sample, { delimiter, quote: false }),
-    }));
+    const tables = await Promise.all(
+        DELIMITERS.map(async delimiter => ({
+            delimiter,
+            rows: await parseRows(sample, { delimiter, quote: false }),
+        })),
+    );
     return findHeader(tables, options)?.table.delimiter;
 };
 
 /** Returns one table of non-empty `{rowNumber, cells}` rows. */
-export const readCsv = (bytes, options) => {
+export const readCsv = async (bytes, options) => {
     const decodedText = decodeText(bytes, options.encoding);
     if (decodedText.includes("\0")) {
         throw createFormatError();
@@ -93,6 +106,6 @@ export const readCsv = (bytes, options) => {
     // A spreadsheet hides the sep= line, so it has no row number.
     const separatorLine = SEPARATOR_LINE_PATTERN.exec(decodedText);
     const text = decodedText.slice(separatorLine?.[0].length ?? 0);
-    const delimiter = separatorLine?.[1] ?? findDelimiter(text, options);
-    return { sheetName: null, delimiter, rows: parseRows(text, { delimiter }) };
+    const delimiter = separatorLine?.[1] ?? (await findDelimiter(text, options));
+    return { sheetName: null, delimiter, rows: await parseRows(text, { delimiter }) };
 };

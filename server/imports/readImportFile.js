@@ -15,7 +15,7 @@ const readTables = async (bytes, options) => {
         throw createFormatError();
     }
     if (signature !== ZIP_SIGNATURE) {
-        return [readCsv(bytes, options)];
+        return [await readCsv(bytes, options)];
     }
     // Imported on demand: loading the workbook parser takes longer than reading most CSV files.
     const { readWorkbook } = await import("./readWorkbook.js");
