@@ -6,10 +6,10 @@ const MAX_LISTED_CHANGE_COUNT = 500;
 const writePlan = (database, plan, { kind, caller, date }) => {
     const writeContext = { orgPk: caller.orgPk, date };
     insertTerritoryItems(database, "distributors", writeContext, plan.newDistributors);
-    for (const { pk, values } of plan.changes.filter(change => change.pk)) {
+    for (const { pk, values } of plan.updates) {
         updateTerritoryItem(database, kind, writeContext, pk, values);
     }
-    const newValues = plan.changes.filter(change => !change.pk).map(change => change.values);
+    const newValues = plan.insertions.map(change => change.values);
     insertTerritoryItems(database, kind, writeContext, newValues);
 };
 
@@ -24,20 +24,16 @@ const listChanges = changes =>
         clearedFields: listClearedFields(change),
     }));
 
-const summarizePlan = ({ changes, problems, unchangedCount, newDistributors }) => {
-    const insertions = changes.filter(change => !change.pk);
-    const updates = changes.filter(change => change.pk);
-    return {
-        created: insertions.length,
-        updated: updates.length,
-        unchanged: unchangedCount,
-        cleared: updates.filter(change => listClearedFields(change).length > 0).length,
-        problems,
-        createdRows: listChanges(insertions),
-        updatedRows: listChanges(updates),
-        createdDistributors: newDistributors.map(distributor => distributor.name),
-    };
-};
+const summarizePlan = ({ insertions, updates, problems, unchangedCount, newDistributors }) => ({
+    created: insertions.length,
+    updated: updates.length,
+    unchanged: unchangedCount,
+    cleared: updates.filter(change => listClearedFields(change).length > 0).length,
+    problems,
+    createdRows: listChanges(insertions),
+    updatedRows: listChanges(updates),
+    createdDistributors: newDistributors.map(distributor => distributor.name),
+});
 
 /** Stores the good rows of `file` in one transaction, unless `options.dryRun`; returns a summary. */
 export const applyImport = (database, file, options) => {

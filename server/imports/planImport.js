@@ -67,8 +67,8 @@ const mapValidRows = (rows, mapRow, problems) =>
     });
 
 /**
- * Compares the rows of `file` with what is stored, and writes nothing. Each of `changes` is
- * `{rowNumber, values}`, plus `pk` and `changedFields` when it updates a record.
+ * Compares the rows of `file` with what is stored, and writes nothing. Each of `insertions` is
+ * `{rowNumber, values}`; each of `updates` adds `pk` and `changedFields`.
  */
 export const planImport = (database, file, { kind, caller }) => {
     const { codeField } = IMPORT_KINDS[kind];
@@ -114,9 +114,12 @@ export const planImport = (database, file, { kind, caller }) => {
         planRow,
         problems,
     );
-    const changes = plannedRows.filter(row => row.changedFields?.length !== 0);
+    const changes = plannedRows
+        .filter(row => row.changedFields?.length !== 0)
+        .sort((a, b) => a.rowNumber - b.rowNumber);
     return {
-        changes: changes.sort((a, b) => a.rowNumber - b.rowNumber),
+        insertions: changes.filter(change => !change.pk),
+        updates: changes.filter(change => change.pk),
         problems: problems
             .sort((a, b) => a.row - b.row)
             .map(({ row, cells, message }) => ({

@@ -62,7 +62,6 @@ const parseRows = async (text, parserOptions) => {
         ) {
             throw createRowLimitError();
         }
-        return null;
     };
     try {
         const parser = parse({
